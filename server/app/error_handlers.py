@@ -9,6 +9,8 @@ from starlette.exceptions import HTTPException
 
 from app import errors
 from app.database import DATABASE_UNAVAILABLE_ERRORS
+from app.middleware import SECURITY_HEADERS
+from app.web.error_pages import render_error_page
 
 logger = logging.getLogger(__name__)
 
@@ -32,8 +34,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
 async def handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
-    response = JSONResponse(error.build_body().model_dump(), error.status_code)
-    response.headers.update(error.get_headers())
+    if "text/html" in request.headers.get("accept", ""):
+        response = render_error_page(request, error)
+    else:
+        response = JSONResponse(error.build_body().model_dump(), error.status_code)
+    # Starlette sends the response to an unexpected exception from outside all middleware.
+    response.headers.update(SECURITY_HEADERS | error.get_headers())
     if isinstance(exception, HTTPException):
         response.headers.update(exception.headers or {})
     return response

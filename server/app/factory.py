@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from app import health
@@ -18,6 +19,9 @@ from app.live.router import router as live_router
 from app.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
 from app.settings import ApiSettings
 from app.sync.router import router as sync_router
+from app.web.account_router import router as account_router
+from app.web.diary_router import router as diary_router
+from app.web.rendering import WEB_DIRECTORY
 
 API_DESCRIPTION = """\
 Accounts, entitlement and sync for the Crumbtrail app.
@@ -54,8 +58,17 @@ def create_app(settings: ApiSettings, receipt_verifier: ReceiptVerifier) -> Fast
     app.add_middleware(SecurityHeadersMiddleware, https_only=settings.https_only)
     register_error_handlers(app)
 
-    for router in (auth_router, entitlements_router, sync_router, live_router, health.router):
+    for router in (
+        auth_router,
+        entitlements_router,
+        sync_router,
+        live_router,
+        health.router,
+        account_router,
+        diary_router,
+    ):
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=WEB_DIRECTORY / "static"))
     return app
 
 
