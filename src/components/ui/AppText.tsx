@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+import { FONTS, type ColorName } from '@/theme/tokens';
+
+export type TextVariant = keyof typeof variantStyles;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: Exclude<keyof typeof FONTS, 'display'>;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Uses tabular digits, so that columns align and live figures do not shift. */
+  isNumeric?: boolean;
+}
+
+/** Text that is already large scales less, as it does in the system's own text styles. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return variantStyles[variant].fontSize > 20 ? 1.3 : 2;
+}
+
+/** The app's only text component. A nested one needs the same `variant` as its parent. */
+export function AppText(props: AppTextProps): ReactNode {
+  const { variant = 'body', weight, color = 'text', align, isNumeric, style, ...textProps } = props;
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[
+        variantStyles[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONTS[weight] },
+        isNumeric && styles.numeric,
+        style,
+      ]}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create({
+  hero: { fontFamily: FONTS.bold, fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
+  title: { fontFamily: FONTS.display, fontSize: 26, lineHeight: 32 },
+  heading: { fontFamily: FONTS.display, fontSize: 18, lineHeight: 24 },
+  large: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+});
+
+const styles = StyleSheet.create({ numeric: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,82 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { createStylesHook, useTheme } from '@/theme/ThemeProvider';
+import { FONTS, RADIUS, SPACING } from '@/theme/tokens';
+
+import { AppText, getMaxFontScale } from './AppText';
+import { ErrorText } from './ErrorText';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  /** A unit shown after the value. */
+  suffix?: string;
+  /** Opens the decimal keypad and selects the text on focus. */
+  isNumeric?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, error, suffix, isNumeric, containerStyle, onFocus, onBlur, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, containerStyle]}>
+      <AppText variant="caption" weight="semibold" color="textSecondary" aria-hidden>
+        {label}
+      </AppText>
+      <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
+        <TextInput
+          accessibilityLabel={label}
+          inputMode={isNumeric ? 'decimal' : undefined}
+          selectTextOnFocus={isNumeric}
+          placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={getMaxFontScale('large')}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={styles.input}
+        />
+        {suffix !== undefined && (
+          <AppText color="textSecondary" aria-hidden style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </View>
+      {!!error && <ErrorText>{error}</ErrorText>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: SPACING.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primary },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+  suffix: { paddingRight: SPACING.md },
+}));

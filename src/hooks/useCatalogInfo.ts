@@ -1,0 +1,14 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { CatalogInfo } from '@/catalog/types';
+
+import { useRuntime } from './useRuntime';
+
+/** Opens the catalog and describes it. It is pending while the first launch copies the file. */
+export function useCatalogInfo(): UseQueryResult<CatalogInfo> {
+  const { getCatalog } = useRuntime();
+  return useQuery({
+    queryKey: ['catalogInfo'],
+    queryFn: async () => (await getCatalog()).getInfo(),
+  });
+}
