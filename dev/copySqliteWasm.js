@@ -1,0 +1,11 @@
+// Metro cannot bundle sqlite-wasm, so the preview serves it from public/.
+const { cpSync } = require('node:fs');
+const path = require('node:path');
+
+const packageDirectory = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/package.json'));
+for (const fileName of ['index.mjs', 'sqlite3.wasm']) {
+  cpSync(
+    path.join(packageDirectory, 'dist', fileName),
+    path.join(__dirname, 'public', 'sqlite', fileName),
+  );
+}

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.sourceExts.push('sql');
+// expo-sqlite's web build imports a .wasm file, although the preview never opens it.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
