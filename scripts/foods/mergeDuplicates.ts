@@ -1,0 +1,32 @@
+import { groupBy } from './collections';
+import type { RejectRow, SourceFood } from './sourceFood';
+import { getVendorKey } from './vendorNames';
+
+/**
+ * The serving size is part of the key: a scanned king-size bar must not open with the regular
+ * bar's "1 bar".
+ */
+function getDuplicateKey({ vendor, name, basis, servings, nutrients }: SourceFood): string {
+  const { carbs, fiber, sugarAlcohol, kcal, protein, fat } = nutrients;
+  const vendorKey = vendor && getVendorKey(vendor.name);
+  const size = Math.round(servings[0]?.grams ?? 0);
+  return [vendorKey, name, basis, size, carbs, fiber, sugarAlcohol, kcal, protein, fat].join('|');
+}
+
+/**
+ * Merges a vendor's foods of equal name, serving size and nutrients. The lowest source id
+ * survives, so that a later duplicate does not change the id, and it takes all barcodes.
+ */
+export function mergeDuplicates(foods: SourceFood[], rejectRow: RejectRow): SourceFood[] {
+  const sortedFoods = [...foods].sort((first, second) => first.sourceId - second.sourceId);
+  const groups = groupBy(sortedFoods, (food) => (food.vendor ? getDuplicateKey(food) : food));
+  return [...groups.values()].flatMap(([survivor, ...duplicates]) => {
+    if (!survivor) return [];
+    for (const duplicate of duplicates) {
+      rejectRow('merged duplicate');
+      survivor.barcodes?.push(...(duplicate.barcodes ?? []));
+      survivor.hasUnlistedSugarAlcohols ||= duplicate.hasUnlistedSugarAlcohols;
+    }
+    return [survivor];
+  });
+}

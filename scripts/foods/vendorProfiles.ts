@@ -1,0 +1,91 @@
+import { createVendorKey } from '@/catalog/format';
+import { splitWords } from '@/domain/searchText';
+
+import { addCount, groupBy } from './collections';
+import type { SourceFood, Vendor } from './sourceFood';
+import { toTitleCase } from './text/casing';
+import { findWellKnownVendor, getVendorKey } from './vendorNames';
+
+/** A brand or chain with its spellings unified. */
+export interface VendorProfile extends Vendor {
+  aliases: string[];
+  /** The vendor keys by which a query names it. Empty when its name is an ordinary food phrase. */
+  keys: string[];
+  /** The starting `prior` of its foods. */
+  prior: number;
+  signatureItems: string[];
+  foods: SourceFood[];
+}
+
+const MAX_PHRASE_WORD_COUNT = 4;
+/** A phrase in a plain food's name counts as this many occurrences. */
+const GENERIC_OCCURRENCE_WEIGHT = 30;
+/** A key names a vendor when it has at least this many foods per occurrence in other names. */
+const MIN_FOODS_PER_OCCURRENCE = 0.5;
+
+const DESCRIPTIVE_ENDING =
+  /( (&|and|american|asian|bagels?|bakery|bar|brewery|burgers?|cafe|co\.?|coffee|company|creamery|deli|diner|eatery|farms?|foods?|fresh|frozen|custard|steakburgers|grille?|house|ice cream|italian|kitchen|market|mexican|organics?|pizza|pizzeria|restaurants?|sandwiches|steakhouse|subs|tavern|yogurt|philly steaks))+$/i;
+
+/** Prefers the most frequent spelling, and a mixed-case one over title case made from capitals. */
+function chooseSpelling(foods: SourceFood[]): string {
+  const spellings = [...groupBy(foods, ({ vendor }) => vendor?.name ?? '')]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([spelling]) => spelling);
+  const [mostFrequent = ''] = spellings;
+  const mixedCase = spellings.find(
+    (spelling) =>
+      spelling.toUpperCase() === mostFrequent.toUpperCase() && /^\P{Ll}.*\p{Ll}/u.test(spelling),
+  );
+  return mixedCase ?? toTitleCase(mostFrequent);
+}
+
+function createProfile(source: Vendor['source'], foods: SourceFood[]): VendorProfile {
+  const name = chooseSpelling(foods);
+  const wellKnown = findWellKnownVendor(source, getVendorKey(name));
+  if (wellKnown) return { ...wellKnown, prior: 30 + 8 * wellKnown.popularity, foods };
+
+  const keys = [...new Set([name, name.replace(DESCRIPTIVE_ENDING, '')].map(getVendorKey))];
+  const prior = source === 'restaurant' ? 16 : 10 + 3.5 * Math.log10(foods.length);
+  return { source, name, aliases: [], keys, prior, signatureItems: [], foods };
+}
+
+/** Counts how often each of `keys` occurs as a phrase in the name of another vendor's food. */
+function countOccurrences(foods: SourceFood[], keys: Set<string>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { name, vendor } of foods) {
+    const ownKey = vendor ? getVendorKey(vendor.name) : '';
+    const words = splitWords(name).filter((word) => createVendorKey([word]) !== '');
+    for (let start = 0; start < words.length; start++) {
+      let phrase = '';
+      for (const word of words.slice(start, start + MAX_PHRASE_WORD_COUNT)) {
+        phrase += word;
+        if (keys.has(phrase) && !ownKey.startsWith(phrase)) {
+          addCount(counts, phrase, vendor ? 1 : GENERIC_OCCURRENCE_WEIGHT);
+        }
+      }
+    }
+  }
+  return counts;
+}
+
+/** Returns the vendors of `foods`, best known first. */
+export function createVendorProfiles(foods: SourceFood[]): VendorProfile[] {
+  const profiles = (['restaurant', 'brand'] as const).flatMap((source) => {
+    const sourceFoods = foods.filter(({ vendor }) => vendor?.source === source);
+    const groups = groupBy(sourceFoods, ({ vendor }) => getVendorKey(vendor?.name ?? ''));
+    return [...groups.values()].map((group) => createProfile(source, group));
+  });
+
+  const occurrences = countOccurrences(foods, new Set(profiles.flatMap(({ keys }) => keys)));
+  for (const profile of profiles) {
+    if (findWellKnownVendor(profile.source, getVendorKey(profile.name))) continue;
+    profile.keys = profile.keys.filter(
+      (key) =>
+        key.length > 1 &&
+        profile.foods.length >= (occurrences.get(key) ?? 0) * MIN_FOODS_PER_OCCURRENCE,
+    );
+  }
+  return profiles.sort(
+    (first, second) => second.prior - first.prior || first.name.localeCompare(second.name, 'en'),
+  );
+}

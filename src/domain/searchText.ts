@@ -1,0 +1,113 @@
+import { SYNONYM_GROUPS, SYNONYM_EXPANSIONS } from './searchTextSynonyms';
+
+/** One word of a query. */
+export interface QueryTerm {
+  /** The normalized word. It matches every token that starts with it. */
+  word: string;
+  /** The word's stem. It matches an equal token. */
+  stem: string;
+  /** Other wordings. Each matches when all of its stems are tokens. */
+  synonyms: string[][];
+}
+
+const MAX_QUERY_LENGTH = 120;
+const MAX_QUERY_WORD_COUNT = 12;
+const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'w', 'with']);
+
+const PLAIN_TEXT = /^[a-z ,-]*$/;
+const WORD = /[a-z\u00df-\u1fff\u2c00-\ud7ff][a-z0-9\u00df-\u1fff\u2c00-\ud7ff]*|\d+%?/g;
+const HYPHENATED_WORDS = /[^\s,-]+(?:-[^\s,-]+)+/g;
+
+/** Removes accents and rewrites punctuation that belongs to a word. `text` is in lower case. */
+function normalizePunctuation(text: string): string {
+  return text
+    .replace(/[®™©'’‘`´ʼ]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/(\d) ?["”“]/g, '$1 inch ')
+    .replace(/(\d) ?(?:%|percent\b)/g, '$1% ')
+    .replace(/\b([a-z])\.(?=[a-z0-9]s?\b)/g, '$1')
+    .replace(/\b([a-z]) ?& ?([a-z]s?)\b/g, '$1$2');
+}
+
+/** Splits `text` into lower-case words without accents or apostrophes. "M&M's" is one word. */
+export function splitWords(text: string): string[] {
+  const lowerCaseText = text.toLowerCase();
+  const isPlain = PLAIN_TEXT.test(lowerCaseText);
+  return (isPlain ? lowerCaseText : normalizePunctuation(lowerCaseText)).match(WORD) ?? [];
+}
+
+/** Returns the form that a word's singular and plural share: "berri" for "berry" and "berries". */
+export function stemWord(word: string): string {
+  if (word.length <= 3) return word;
+  const singular = word.endsWith('s') && !/[su]s$/.test(word) ? word.slice(0, -1) : word;
+  if (singular.length <= 3) return singular;
+  if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
+  const hasPluralVowel = singular.endsWith('e') && /(?:[iox]|[cs]h|ss)e$/.test(singular);
+  return hasPluralVowel ? singular.slice(0, -1) : singular;
+}
+
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
+/** Returns the distinct tokens of a food's label. "Chick-fil-A" also gives "chickfila". */
+export function createSearchTokens(text: string): string[] {
+  const compounds = (text.match(HYPHENATED_WORDS) ?? [])
+    .map((compound) => splitWords(compound).join(''))
+    .filter((compound) => /^[a-z]+$/.test(compound));
+  return [...new Set([...splitWords(text), ...compounds].map(stemWord))];
+}
+
+function createSynonymIndex(): Map<string, string[][]> {
+  const index = new Map<string, string[][]>();
+  const addSynonyms = (word: string, phrases: string[]): void => {
+    const stem = stemWord(word);
+    const synonyms = phrases.map((phrase) => splitWords(phrase).map(stemWord));
+    index.set(stem, [...(index.get(stem) ?? []), ...synonyms]);
+  };
+  for (const group of SYNONYM_GROUPS) {
+    for (const word of group) {
+      addSynonyms(
+        word,
+        group.filter((other) => other !== word),
+      );
+    }
+  }
+  for (const [word, phrases] of Object.entries(SYNONYM_EXPANSIONS)) addSynonyms(word, phrases);
+  return index;
+}
+
+const SYNONYMS_BY_STEM = createSynonymIndex();
+
+/** Returns the words of `query`, stop words included. Text beyond the length limits is ignored. */
+export function splitQueryWords(query: string): string[] {
+  return splitWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
+}
+
+/** Returns the terms that a food must match. Stop words count only when there is no other word. */
+export function createQueryTerms(words: string[]): QueryTerm[] {
+  const contentWords = words.filter((word) => !isStopWord(word));
+  return [...new Set(contentWords.length > 0 ? contentWords : words)].map((word) => {
+    const stem = stemWord(word);
+    return { word, stem, synonyms: SYNONYMS_BY_STEM.get(stem) ?? [] };
+  });
+}
+
+function matchesTerm(term: QueryTerm, tokens: string[]): boolean {
+  return (
+    tokens.some((token) => token === term.stem || token.startsWith(term.word)) ||
+    term.synonyms.some((stems) => stems.every((stem) => tokens.includes(stem)))
+  );
+}
+
+/**
+ * Returns a predicate over the output of `createSearchTokens` that matches as the catalog's index
+ * does. A blank query matches everything; a query of only symbols matches nothing.
+ */
+export function createQueryMatcher(query: string): (tokens: string[]) => boolean {
+  if (query.trim() === '') return () => true;
+  const terms = createQueryTerms(splitQueryWords(query));
+  return (tokens) => terms.length > 0 && terms.every((term) => matchesTerm(term, tokens));
+}
