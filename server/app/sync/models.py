@@ -28,9 +28,12 @@ class Record(Base):
     data: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # Lets a page be limited by size without reading `data`.
     size_bytes: Mapped[int] = mapped_column(Computed("octet_length(data::text)", persisted=True))
-    # YYYY-MM-DD for an entry that is not deleted, otherwise NULL.
+    # YYYY-MM-DD for an entry that is not deleted, otherwise NULL. The casts spell the expression
+    # as PostgreSQL prints it, so that Alembic can compare the two.
     entry_date: Mapped[str | None] = mapped_column(
         Computed(
-            "CASE WHEN kind = 'entry' AND NOT deleted THEN data ->> 'date' END", persisted=True
+            "CASE WHEN kind = 'entry'::text AND NOT deleted "
+            "THEN data ->> 'date'::text ELSE NULL::text END",
+            persisted=True,
         )
     )

@@ -102,7 +102,9 @@ def upgrade() -> None:
             "entry_date",
             sa.Text(),
             sa.Computed(
-                "CASE WHEN kind = 'entry' AND NOT deleted THEN data ->> 'date' END", persisted=True
+                "CASE WHEN kind = 'entry'::text AND NOT deleted "
+                "THEN data ->> 'date'::text ELSE NULL::text END",
+                persisted=True,
             ),
             nullable=True,
         ),

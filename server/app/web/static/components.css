@@ -209,6 +209,17 @@ b.status-text {
   overflow-wrap: anywhere;
 }
 
+@media screen and (max-width: 374px) {
+  .hero-aside {
+    width: 100%;
+    padding: 0;
+    text-align: left;
+  }
+  .hero-aside b {
+    display: inline;
+  }
+}
+
 @media screen and (min-width: 840px) {
   .hero {
     padding: 24px;

@@ -84,16 +84,19 @@
   font-size: 0.875rem;
 }
 .meal-heading p {
+  width: 100%;
   color: var(--secondary-text);
 }
 .meal-heading p span {
   white-space: nowrap;
 }
 .meal-heading div {
+  display: flex;
   flex: 1;
-}
-.meal-excess {
-  margin-left: auto;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  column-gap: 8px;
 }
 .meal .rows {
   margin-top: 4px;
@@ -103,6 +106,13 @@
   padding: 10px 0;
   color: var(--secondary-text);
   font-size: 0.875rem;
+}
+
+@media screen and (max-width: 374px) {
+  .stats {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+  }
 }
 
 @media screen and (min-width: 840px) {

@@ -105,6 +105,12 @@
   }
 }
 
+@media screen and (max-width: 374px) {
+  .journal-days .icon {
+    display: none;
+  }
+}
+
 @media screen and (max-width: 599px) {
   .chart a:not(:nth-child(7n + 1)) span {
     visibility: hidden;

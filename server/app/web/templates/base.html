@@ -36,7 +36,7 @@
   </main>
   {% if cursor is defined %}
   <footer class="site-footer">
-    <p>This is a read-only view. Add and edit entries in the app.</p>
+    <p>Add and edit entries in the app.</p>
     <p id="live-status" class="live-status" role="status"></p>
   </footer>
   {% endif %}

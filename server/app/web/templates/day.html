@@ -18,7 +18,7 @@
 <div class="page-heading">
   <div>
     <h1>{{ day.strftime("%A, %b") }} <span class="digits">{{ day.day }}</span></h1>
-    <a class="subtitle" id="month-link" href="{{ day | month_path }}">{{ icon("book") }}{{ day.strftime("%B") }} {{ day.year }}</a>
+    <a class="subtitle" id="month-link" href="{{ day | month_path }}">{{ icon("book") }}{{ day.strftime("%B") }} {{ day.year }} journal</a>
   </div>
   {{ parts.page_actions("day", previous_day and previous_day | day_path, next_day and next_day | day_path) }}
 </div>
@@ -64,14 +64,14 @@
         <span class="tile">{{ icon(MEAL_ICONS[meal]) }}</span>
         <div>
           <h2 id="{{ meal }}-heading">{{ meal | capitalize }}</h2>
+          {% if progress.status == "over" %}
+          <b class="status-text">{{ progress.format_balance() }}</b>
+          {% endif %}
           <p>
             <b class="status-text">{{ progress.total | nutrient }}{% if progress.goal %} / {{ progress.goal | decimal }}{% endif %} g</b>
             {% if meal_summary.entries %}· <span>{{ parts.other_count(meal_summary.counts) }}</span>{% endif %}
           </p>
         </div>
-        {% if progress.status == "over" %}
-        <b class="status-text meal-excess">{{ progress.format_balance() }}</b>
-        {% endif %}
       </div>
       {{ parts.goal_bar(progress, meal | capitalize ~ " goal") }}
       {% if meal_summary.entries %}

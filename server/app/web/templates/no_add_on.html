@@ -5,9 +5,9 @@
 {% call message_card("lock-closed", "Sync add-on needed") %}
   <p>Your diary appears here once this account has the sync add-on.</p>
   <ol class="steps">
-    <li>In the app, open <b>Settings › Sync</b>.</li>
+    <li>In the app, open <b>Settings&nbsp;›&nbsp;Sync</b>.</li>
     <li>Tap <b>Buy</b>, or <b>Restore purchase</b> if you already own it.</li>
-    <li>Sign in there as <b>{{ account_email }}</b>.</li>
+    <li>Sign in there as <b>{{ account_email }}</b></li>
   </ol>
   <a class="button" href="/">Check again</a>
 {% endcall %}
