@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { DatasetPrefix } from '@/catalog/format';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/food';
-import { isStopWord, splitWords, stemWord } from '@/domain/searchText';
+import { splitStems } from '@/domain/searchText';
 
 import { memoize } from './collections';
 import { readCurationTable, splitList } from './readTable';
@@ -12,16 +12,10 @@ export const categorySchema = z.enum(FOOD_CATEGORIES);
 /** In `sourceCategories.csv`, stands for every category. */
 const ANY_CATEGORY = '*';
 
-function listStems(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !isStopWord(word))
-    .map(stemWord);
-}
-
 const CATEGORIES_BY_KEYWORD = new Map(
   readCurationTable('categoryKeywords.csv', ['category', 'keywords']).flatMap((row) =>
     splitList(row.keywords).map(
-      (keyword) => [listStems(keyword).join(' '), categorySchema.parse(row.category)] as const,
+      (keyword) => [splitStems(keyword).join(' '), categorySchema.parse(row.category)] as const,
     ),
   ),
 );
@@ -66,7 +60,7 @@ const INGREDIENT_CATEGORIES: FoodCategory[] = [
 
 /** Lists the categories of the keywords in `phrase`, last keyword first, as that is its noun. */
 function listKeywordCategories(phrase: string): FoodCategory[] {
-  const stems = listStems(phrase);
+  const stems = splitStems(phrase);
   const categories: FoodCategory[] = [];
   for (let index = stems.length - 1; index >= 0; index--) {
     const pairCategory = CATEGORIES_BY_KEYWORD.get(`${stems[index - 1]} ${stems[index]}`);

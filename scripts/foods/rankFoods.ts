@@ -1,8 +1,9 @@
+import { parseName } from '@/catalog/parseName';
 import { splitWords } from '@/domain/searchText';
 
 import { addCount } from './collections';
 import type { SourceFood } from './sourceFood';
-import { getVendorKey } from './vendorNames';
+import { includeBrand } from './text/productName';
 import type { VendorProfile } from './vendorProfiles';
 
 export interface RankedFood {
@@ -18,6 +19,8 @@ const GENERIC_PRIOR = 60;
 const SIGNATURE_ITEM_BONUS = 12;
 const MAX_TYPICALITY_BONUS = 8;
 const MAX_PACKAGE_BONUS = 6;
+const STANDARD_SIZE = /\b(medium|regular|grande)\b|\b6"/i;
+const GROUP_SIZE = /\b(tray|catering|family|party|gallon|dozen|serves|servings|kids?)\b/i;
 
 function rankGenericFood(food: SourceFood): RankedFood {
   const prior =
@@ -37,13 +40,19 @@ function createTypicalityScorer(foods: SourceFood[]): (words: string[]) => numbe
     (foods.length + 3);
 }
 
-function isSignatureItem(name: string, vendor: VendorProfile): boolean {
-  const baseName = name.replace(/^\d+ (piece|pc|ct|count) |( -|,| \().*$/gi, '');
-  return vendor.signatureItems.some((item) => getVendorKey(item) === getVendorKey(baseName));
+/** Scores a chain's best-known items, and its standard size above its other sizes. */
+function createMenuScorer({ signatureItems }: VendorProfile): (name: string) => number {
+  const signatures = signatureItems.map((item) => parseName(item).productSignature);
+  return (name) => {
+    const index = signatures.indexOf(parseName(name).productSignature);
+    const signatureBonus = index < 0 ? 0 : SIGNATURE_ITEM_BONUS - 0.3 * index;
+    return signatureBonus + (STANDARD_SIZE.test(name) ? 1.5 : 0) + (GROUP_SIZE.test(name) ? -6 : 0);
+  };
 }
 
 function rankVendorFoods(vendor: VendorProfile): RankedFood[] {
   const scoreTypicality = createTypicalityScorer(vendor.foods);
+  const scoreMenuItem = createMenuScorer(vendor);
   return vendor.foods.map((food) => {
     const words = splitWords(food.name);
     // A product that is sold in many packages is a popular one.
@@ -51,9 +60,9 @@ function rankVendorFoods(vendor: VendorProfile): RankedFood[] {
     const itemBonus =
       vendor.source === 'brand'
         ? packageBonus + MAX_TYPICALITY_BONUS * scoreTypicality(words)
-        : SIGNATURE_ITEM_BONUS * Number(isSignatureItem(food.name, vendor));
+        : scoreMenuItem(food.name);
     const prior = vendor.prior + itemBonus + (food.priorAdjustment ?? 0) - 0.4 * words.length;
-    return { food, vendor, prior };
+    return { food: { ...food, name: includeBrand(food.name, vendor.name) }, vendor, prior };
   });
 }
 

@@ -5,10 +5,12 @@ import { memoize } from './collections';
 import { readCurationTable, splitList } from './readTable';
 import type { Vendor } from './sourceFood';
 import { tidyText } from './text/casing';
+import { listLeadingPhrases } from './text/productName';
 
 export interface WellKnownVendor extends Vendor {
+  /** Other names that users type. */
   aliases: string[];
-  /** The vendor keys of its name and aliases. */
+  /** The vendor keys of its name, its aliases and its other spellings in the sources. */
   keys: string[];
   /** 1 for the best-known brand or chain, falling towards 0. */
   popularity: number;
@@ -24,13 +26,13 @@ export const getVendorKey = memoize((name) => createVendorKey(splitWords(name)))
 
 function createWellKnownVendors(
   source: Vendor['source'],
-  rows: { name: string; aliases: string; signature_items?: string }[],
+  rows: { name: string; aliases: string; spellings?: string; signature_items?: string }[],
 ): WellKnownVendor[] {
-  return rows.map(({ name, aliases, signature_items = '' }, index) => ({
+  return rows.map(({ name, aliases, spellings = '', signature_items = '' }, index) => ({
     source,
     name,
     aliases: splitList(aliases),
-    keys: [name, ...splitList(aliases)].map(getVendorKey),
+    keys: [name, ...splitList(aliases), ...splitList(spellings)].map(getVendorKey),
     popularity: 1 - index / rows.length,
     signatureItems: splitList(signature_items),
   }));
@@ -48,7 +50,7 @@ const WELL_KNOWN_VENDORS = new Map(
     ...createWellKnownVendors('restaurant', CHAIN_ROWS),
     ...createWellKnownVendors(
       'brand',
-      readCurationTable('wellKnownBrands.csv', ['name', 'aliases']),
+      readCurationTable('wellKnownBrands.csv', ['name', 'aliases', 'spellings']),
     ),
   ].flatMap((vendor) => vendor.keys.map((key) => [`${vendor.source}:${key}`, vendor] as const)),
 );
@@ -58,6 +60,18 @@ export function findWellKnownVendor(
   key: string,
 ): WellKnownVendor | undefined {
   return WELL_KNOWN_VENDORS.get(`${source}:${key}`);
+}
+
+/** Returns the well-known vendor that `text` starts with, and the text after its name. */
+export function findLeadingVendor(
+  source: Vendor['source'],
+  text: string,
+): { vendor: Vendor; rest: string } | undefined {
+  for (const { key, rest } of listLeadingPhrases(text)) {
+    const vendor = findWellKnownVendor(source, key);
+    if (vendor) return { vendor, rest };
+  }
+  return undefined;
 }
 
 /** Returns the brand that a label's brand or company name stands for, or null for a placeholder. */

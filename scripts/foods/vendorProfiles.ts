@@ -1,5 +1,4 @@
-import { createVendorKey } from '@/catalog/format';
-import { splitWords } from '@/domain/searchText';
+import { isStopWord, splitWords } from '@/domain/searchText';
 
 import { addCount, groupBy } from './collections';
 import type { SourceFood, Vendor } from './sourceFood';
@@ -40,13 +39,17 @@ function chooseSpelling(foods: SourceFood[]): string {
 }
 
 function createProfile(source: Vendor['source'], foods: SourceFood[]): VendorProfile {
-  const name = chooseSpelling(foods);
-  const wellKnown = findWellKnownVendor(source, getVendorKey(name));
-  if (wellKnown) return { ...wellKnown, prior: 30 + 8 * wellKnown.popularity, foods };
-
-  const keys = [...new Set([name, name.replace(DESCRIPTIVE_ENDING, '')].map(getVendorKey))];
-  const prior = source === 'restaurant' ? 16 : 10 + 3.5 * Math.log10(foods.length);
-  return { source, name, aliases: [], keys, prior, signatureItems: [], foods };
+  const publishedName = foods[0]?.vendor?.name ?? '';
+  const wellKnown = findWellKnownVendor(source, getVendorKey(publishedName));
+  const name = wellKnown?.name ?? (source === 'brand' ? chooseSpelling(foods) : publishedName);
+  const { aliases = [], signatureItems = [] } = wellKnown ?? {};
+  const shortNames = wellKnown ? aliases : [name.replace(DESCRIPTIVE_ENDING, '')];
+  const keys = [name, ...shortNames]
+    .map(getVendorKey)
+    .flatMap((key) => [key, key.replace(/s$/, '')]);
+  const minorPrior = source === 'restaurant' ? 16 : 10 + 3.5 * Math.log10(foods.length);
+  const prior = wellKnown ? 30 + 8 * wellKnown.popularity : minorPrior;
+  return { source, name, aliases, keys: [...new Set(keys)], prior, signatureItems, foods };
 }
 
 /** Counts how often each of `keys` occurs as a phrase in the name of another vendor's food. */
@@ -54,7 +57,7 @@ function countOccurrences(foods: SourceFood[], keys: Set<string>): Map<string, n
   const counts = new Map<string, number>();
   for (const { name, vendor } of foods) {
     const ownKey = vendor ? getVendorKey(vendor.name) : '';
-    const words = splitWords(name).filter((word) => createVendorKey([word]) !== '');
+    const words = splitWords(name).filter((word) => !isStopWord(word));
     for (let start = 0; start < words.length; start++) {
       let phrase = '';
       for (const word of words.slice(start, start + MAX_PHRASE_WORD_COUNT)) {
@@ -78,12 +81,11 @@ export function createVendorProfiles(foods: SourceFood[]): VendorProfile[] {
 
   const occurrences = countOccurrences(foods, new Set(profiles.flatMap(({ keys }) => keys)));
   for (const profile of profiles) {
-    if (findWellKnownVendor(profile.source, getVendorKey(profile.name))) continue;
-    profile.keys = profile.keys.filter(
-      (key) =>
-        key.length > 1 &&
-        profile.foods.length >= (occurrences.get(key) ?? 0) * MIN_FOODS_PER_OCCURRENCE,
-    );
+    const curatedKeys = findWellKnownVendor(profile.source, getVendorKey(profile.name))?.keys ?? [];
+    const isDistinctive = (key: string): boolean =>
+      key.length > 1 &&
+      profile.foods.length >= (occurrences.get(key) ?? 0) * MIN_FOODS_PER_OCCURRENCE;
+    profile.keys = profile.keys.filter((key) => curatedKeys.includes(key) || isDistinctive(key));
   }
   return profiles.sort(
     (first, second) => second.prior - first.prior || first.name.localeCompare(second.name, 'en'),

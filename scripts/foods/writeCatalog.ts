@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import Database from 'libsql';
 
-import { KNOWN_WORD_WEIGHT } from '@/catalog/correctSpelling';
 import {
   ALIAS_SEPARATOR,
   BASES,
   FILTER_TOKENS,
   FOOD_FLAGS,
+  KNOWN_WORD_WEIGHT,
   NUTRIENT_SCALE,
   SOURCES,
   createChainToken,
@@ -18,7 +18,7 @@ import {
 } from '@/catalog/format';
 import type { CatalogInfo } from '@/catalog/types';
 import { FOOD_CATEGORIES } from '@/domain/food';
-import { createSearchTokens, splitWords } from '@/domain/searchText';
+import { createSearchTokens, listSearchableWords, splitWords } from '@/domain/searchText';
 
 import { addCount } from './collections';
 import type { RankedFood } from './rankFoods';
@@ -64,6 +64,7 @@ const FINAL_STATEMENTS = `
 type Cell = string | number | null;
 
 const INSERT_BATCH_SIZE = 2000;
+const EVERYDAY_WORD_WEIGHT = 1000;
 
 /** Inserts `items` in JSON batches, which is several times faster than libsql's per-row binding. */
 function insertRows<Item>(
@@ -83,20 +84,20 @@ function insertRows<Item>(
   }
 }
 
-function getSearchableText({ food, vendor }: RankedFood): string {
-  const { name, aliases = [], keywords = '' } = food;
-  return [vendor?.name ?? '', ...(vendor?.aliases ?? []), name, ...aliases, keywords].join(', ');
+function getVendorText({ name, aliases, keys }: VendorProfile): string {
+  return [name, ...aliases, ...keys].join(', ');
 }
 
-function listVendorTokens({ name, aliases, keys }: VendorProfile): string[] {
-  return createSearchTokens([name, ...aliases, ...keys].join(', '));
+function getSearchableText({ food, vendor }: RankedFood): string {
+  const { name, aliases = [], keywords = '' } = food;
+  return [vendor ? getVendorText(vendor) : '', name, ...aliases, keywords].join(', ');
 }
 
 function listIndexTokens(rankedFood: RankedFood): string[] {
   const { food, vendor } = rankedFood;
   const tokens = createSearchTokens(getSearchableText(rankedFood));
   if (isDrink(food)) tokens.push(FILTER_TOKENS.drinks);
-  if (vendor) tokens.push(...listVendorTokens(vendor), ...vendor.keys.map(createVendorToken));
+  if (vendor) tokens.push(...vendor.keys.map(createVendorToken));
   if (vendor?.source === 'brand') tokens.push(FILTER_TOKENS.brands);
   if (vendor?.source === 'restaurant') {
     tokens.push(FILTER_TOKENS.restaurants, createChainToken(splitWords(vendor.name)));
@@ -104,17 +105,20 @@ function listIndexTokens(rankedFood: RankedFood): string[] {
   return tokens;
 }
 
-/** Weighs each word by the foods that contain it. USDA's spelling is trusted over a label's. */
-function weighWords(foods: RankedFood[]): [string, number][] {
+/** USDA's spelling is trusted over a label's, and an everyday food is the likeliest target. */
+function getWordWeight({ food, vendor }: RankedFood): number {
+  if (vendor) return 1;
+  return food.everydayIndex === undefined ? KNOWN_WORD_WEIGHT : EVERYDAY_WORD_WEIGHT;
+}
+
+/** Returns every searchable word and vendor token with the total weight of its foods. */
+function createVocabulary(foods: RankedFood[]): [string, number][] {
   const weights = new Map<string, number>();
   for (const rankedFood of foods) {
-    const { food, vendor } = rankedFood;
-    const trustedWeight = KNOWN_WORD_WEIGHT * (food.everydayIndex === undefined ? 1 : 40);
-    for (const word of new Set([
-      ...splitWords(getSearchableText(rankedFood)),
-      ...(vendor?.keys ?? []),
-    ])) {
-      addCount(weights, word, vendor ? 1 : trustedWeight);
+    const words = listSearchableWords(getSearchableText(rankedFood));
+    const vendorTokens = rankedFood.vendor?.keys.map(createVendorToken) ?? [];
+    for (const word of new Set([...words, ...vendorTokens])) {
+      addCount(weights, word, getWordWeight(rankedFood));
     }
   }
   return [...weights];
@@ -179,11 +183,11 @@ function insertContent(database: Database.Database, content: CatalogContent): Ca
     vendor.name,
     SOURCES.indexOf(vendor.source),
     vendor.foods.length,
-    vendor.source === 'restaurant' ? listVendorTokens(vendor).join(' ') : null,
+    vendor.source === 'restaurant' ? createSearchTokens(getVendorText(vendor)).join(' ') : null,
   ]);
   insertFoods(database, content);
   insertRows(database, 'barcodes', barcodes, (row) => row);
-  insertRows(database, 'words', weighWords(foods), (row) => row);
+  insertRows(database, 'words', createVocabulary(foods), (row) => row);
   insertRows(database, 'food_index (rowid, tokens)', foods, (food, rank) => [
     rank,
     listIndexTokens(food).join(' '),

@@ -1,14 +1,14 @@
 import { stemWord } from '@/domain/searchText';
 
+import { KNOWN_WORD_WEIGHT } from './format';
 import type { CatalogDatabase } from './types';
+import { readWeights, type VocabularyMatches } from './vocabulary';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE_WORD = /^[a-z]{4,20}$/;
 const MAX_CORRECTED_WORD_COUNT = 5;
 const MIN_SPLIT_PART_LENGTH = 3;
 
-/** From this `words.weight` on, a word is not a misspelling that the sources happen to contain. */
-export const KNOWN_WORD_WEIGHT = 25;
 /** How many times heavier than a rare word its correction must be. */
 const MIN_WEIGHT_RATIO = 40;
 
@@ -36,28 +36,6 @@ function listEdits(word: string): string[] {
   return edits;
 }
 
-/** Returns the weight of each of `words` that is in the vocabulary. */
-async function readWeights(
-  database: CatalogDatabase,
-  words: string[],
-): Promise<Map<string, number>> {
-  const rows = await database.getAllAsync<{ word: string; weight: number }>(
-    'SELECT word, weight FROM json_each(?) AS requested CROSS JOIN words ON word = requested.value',
-    [JSON.stringify(words)],
-  );
-  return new Map(rows.map(({ word, weight }) => [word, weight]));
-}
-
-/** Returns, for each of `words`, the total weight of the vocabulary that it matches. */
-async function readMatchWeights(database: CatalogDatabase, words: string[]): Promise<number[]> {
-  const rows = await database.getAllAsync<{ weight: number }>(
-    `SELECT (SELECT total(weight) FROM words WHERE word >= value AND word < value || '~') AS weight
-     FROM json_each(?) ORDER BY key`,
-    [JSON.stringify(words)],
-  );
-  return rows.map(({ weight }) => weight);
-}
-
 /** Returns the weight of `edit` as a replacement for `word`, discounted for unlikely typos. */
 function weighEdit(word: string, edit: string, weights: Map<string, number>): number {
   const parts = edit.split(' ');
@@ -69,11 +47,11 @@ function weighEdit(word: string, edit: string, weights: Map<string, number>): nu
 async function listCorrections(
   database: CatalogDatabase,
   words: string[],
+  { completions }: VocabularyMatches,
   hasResults: boolean,
 ): Promise<Correction[]> {
-  const matchWeights = await readMatchWeights(database, words);
   const suspects = words
-    .map((word, index) => ({ word, index, originalWeight: matchWeights[index] ?? 0 }))
+    .map((word, index) => ({ word, index, originalWeight: completions.get(word)?.weight ?? 0 }))
     .filter(({ word }) => CORRECTABLE_WORD.test(word))
     .filter(({ originalWeight }) => !hasResults || originalWeight < KNOWN_WORD_WEIGHT)
     .slice(0, MAX_CORRECTED_WORD_COUNT)
@@ -109,9 +87,10 @@ async function listCorrections(
 export async function correctSpelling(
   database: CatalogDatabase,
   words: string[],
+  vocabulary: VocabularyMatches,
   hasResults: boolean,
 ): Promise<string[] | null> {
-  const corrections = await listCorrections(database, words, hasResults);
+  const corrections = await listCorrections(database, words, vocabulary, hasResults);
   if (corrections.length === 0) return null;
 
   const getLikelihood = ({ weight, originalWeight }: Correction): number =>

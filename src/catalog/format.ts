@@ -30,6 +30,12 @@ export type StoredServing = [label: string, grams: number, isVolume: 0 | 1];
 
 export const ALIAS_SEPARATOR = '|';
 
+/** `food_index` has a prefix index for each length up to this one. */
+export const MAX_INDEXED_PREFIX_LENGTH = 3;
+
+/** From this `words.weight` on, a word is not a misspelling that the sources happen to contain. */
+export const KNOWN_WORD_WEIGHT = 25;
+
 /** Index tokens that no query word can produce, because words never contain "_". */
 export const FILTER_TOKENS = { brands: '_b', drinks: '_d', restaurants: '_r' } as const;
 

@@ -1,6 +1,7 @@
-import { isStopWord, splitWords, stemWord, type QueryTerm } from '@/domain/searchText';
+import type { QueryTerm } from '@/domain/searchText';
 
 import { ALIAS_SEPARATOR } from './format';
+import { isSizeStem, parseName, type ParsedName } from './parseName';
 
 export interface Candidate {
   rank: number;
@@ -13,10 +14,16 @@ export interface Candidate {
   isVendorNamed: 0 | 1;
 }
 
+export interface RankingQuery {
+  terms: QueryTerm[];
+  /** The whole query is the name of a brand or chain. */
+  isVendorOnly: boolean;
+}
+
 /** Points added to a candidate's prior. */
 const WEIGHTS = {
   namedVendor: 45,
-  /** Every word of the name is in the query. */
+  /** Every word of the name, sizes aside, is in the query. */
   wholeName: 16,
   /** Every word before the name's first comma is in the query. */
   wholeHead: 8,
@@ -28,51 +35,16 @@ const WEIGHTS = {
   /** The last term is only the start of a word; it may still be being typed. */
   lastTermPrefix: -9,
   earlierTermPrefix: -14,
-  /** The term matches only a hidden keyword or a vendor that the query does not name. */
-  indirectTerm: -18,
-  repeatedProduct: -14,
-  repeatedName: -5,
-  repeatedVendor: -2,
+  /** The term matches the vendor's name, although the query does not name that vendor. */
+  vendorTerm: -9,
+  /** The term matches only a keyword that is not displayed. */
+  hiddenTerm: -24,
+  /** These apply once for each better candidate with the same ... */
+  sameVendorAndName: -24,
+  sameVendorAndProduct: -2,
+  sameProduct: -5,
+  sameVendor: -2,
 };
-
-interface ParsedName {
-  stems: string[];
-  /** The number of stems before the first comma or parenthesis. */
-  headLength: number;
-  /** Equal for names that differ only in word order, numbers or size. */
-  signature: string;
-}
-
-const SIZE_STEM =
-  /^(\d+|oz|fl|ml|inch|ct|pc|piec|piece|small|medium|large|regular|kid|short|tall|grande|venti|trenta)$/;
-const MAX_CACHED_NAME_COUNT = 5000;
-
-/** Consecutive keystrokes share most candidates, and parsing is most of the cost of ranking. */
-const parsedNames = new Map<string, ParsedName>();
-
-function splitStems(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !isStopWord(word))
-    .map(stemWord);
-}
-
-function parseName(name: string): ParsedName {
-  const cached = parsedNames.get(name);
-  if (cached) return cached;
-
-  const headEnd = name.search(/[,(]| with | w\/ /);
-  const head = splitStems(headEnd < 0 ? name : name.slice(0, headEnd));
-  const stems = headEnd < 0 ? head : head.concat(splitStems(name.slice(headEnd)));
-  const signature = stems
-    .filter((stem) => !SIZE_STEM.test(stem))
-    .sort()
-    .join(' ');
-  const parsed = { stems, headLength: head.length, signature };
-
-  if (parsedNames.size >= MAX_CACHED_NAME_COUNT) parsedNames.clear();
-  parsedNames.set(name, parsed);
-  return parsed;
-}
 
 /** Returns the members of `stems` that `term` matches as whole words, or null when it does not. */
 function findWholeMatch(term: QueryTerm, stems: string[]): string[] | null {
@@ -80,58 +52,81 @@ function findWholeMatch(term: QueryTerm, stems: string[]): string[] | null {
   for (const synonym of term.synonyms) {
     if (synonym.every((stem) => stems.includes(stem))) return synonym;
   }
-  const index = stems.findIndex((stem, start) => stem + stems[start + 1] === term.stem);
-  return index < 0 ? null : stems.slice(index, index + 2);
+  for (let index = 1; index < stems.length; index++) {
+    const first = stems[index - 1] ?? '';
+    if (term.stem.startsWith(first) && first + stems[index] === term.stem) {
+      return stems.slice(index - 1, index + 1);
+    }
+  }
+  return null;
 }
 
-/** Scores how closely `name` corresponds to `terms`. `vendorStems` are those of a named vendor. */
-function scoreName(name: ParsedName, terms: QueryTerm[], vendorStems: string[] | null): number {
-  const matchedStems = vendorStems ? [...vendorStems] : [];
-  let score = 0;
+function findPrefixMatch(term: QueryTerm, stems: string[]): string | undefined {
+  return stems.find((stem) => stem.startsWith(term.word));
+}
 
-  terms.forEach((term, index) => {
+interface NameMatch {
+  score: number;
+  /** The query covers every word of the name. */
+  isComplete: boolean;
+}
+
+/** Scores how closely `name`, which is the candidate's name or an alias, corresponds to `terms`. */
+function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): NameMatch {
+  const vendorStems = candidate.vendor === null ? [] : parseName(candidate.vendor).stems;
+  const matchedStems = candidate.isVendorNamed ? [...vendorStems] : [];
+  let score = 0;
+  let hasPrefixMatch = false;
+
+  for (const term of terms) {
     const wholeMatch = findWholeMatch(term, name.stems);
     if (wholeMatch) {
       matchedStems.push(...wholeMatch);
-      return;
+      continue;
     }
-    if (vendorStems && findWholeMatch(term, vendorStems)) return;
-    const prefixMatch = name.stems.find((stem) => stem.startsWith(term.word));
-    if (prefixMatch === undefined) {
-      score += vendorStems ? WEIGHTS.lastTermPrefix : WEIGHTS.indirectTerm;
-      return;
+    if (candidate.isVendorNamed && findWholeMatch(term, vendorStems)) continue;
+    const prefixMatch = findPrefixMatch(term, name.stems);
+    if (prefixMatch !== undefined) {
+      matchedStems.push(prefixMatch);
+      hasPrefixMatch = true;
+      score +=
+        term === terms[terms.length - 1] ? WEIGHTS.lastTermPrefix : WEIGHTS.earlierTermPrefix;
+    } else if (!candidate.isVendorNamed) {
+      const matchesVendor = findWholeMatch(term, vendorStems) ?? findPrefixMatch(term, vendorStems);
+      score += matchesVendor ? WEIGHTS.vendorTerm : WEIGHTS.hiddenTerm;
     }
-    matchedStems.push(prefixMatch);
-    score += index === terms.length - 1 ? WEIGHTS.lastTermPrefix : WEIGHTS.earlierTermPrefix;
-  });
+  }
 
   let extraHeadCount = 0;
   let extraQualifierCount = 0;
   name.stems.forEach((stem, index) => {
-    if (matchedStems.includes(stem)) {
-      if (index === name.headLength - 1) score += WEIGHTS.headNoun;
-    } else if (index < name.headLength) extraHeadCount++;
+    if (matchedStems.includes(stem) || isSizeStem(stem)) return;
+    if (index < name.headLength) extraHeadCount++;
     else extraQualifierCount++;
   });
+  score +=
+    extraHeadCount * WEIGHTS.extraHeadWord + extraQualifierCount * WEIGHTS.extraQualifierWord;
 
-  if (extraHeadCount === 0) score += WEIGHTS.wholeHead;
-  if (extraHeadCount + extraQualifierCount === 0) score += WEIGHTS.wholeName;
-  return (
-    score +
-    extraHeadCount * WEIGHTS.extraHeadWord +
-    extraQualifierCount * WEIGHTS.extraQualifierWord
-  );
+  // "apple" is all of "Applesauce" only as a prefix, which earns no bonus.
+  const isComplete = extraHeadCount + extraQualifierCount === 0;
+  if (!hasPrefixMatch) {
+    if (matchedStems.includes(name.stems[name.headLength - 1] ?? '')) score += WEIGHTS.headNoun;
+    if (extraHeadCount === 0) score += WEIGHTS.wholeHead;
+    if (isComplete) score += WEIGHTS.wholeName;
+  }
+  return { score, isComplete };
 }
 
-function scoreCandidate(candidate: Candidate, terms: QueryTerm[]): number {
-  const vendorStems =
-    candidate.isVendorNamed && candidate.vendor !== null ? parseName(candidate.vendor).stems : null;
-  let nameScore = scoreName(parseName(candidate.name), terms, vendorStems);
-  for (const alias of candidate.aliases?.split(ALIAS_SEPARATOR) ?? []) {
-    const aliasScore = scoreName(parseName(alias), terms, vendorStems) + WEIGHTS.alias;
-    nameScore = Math.max(nameScore, aliasScore);
+function scoreCandidate(candidate: Candidate, { terms, isVendorOnly }: RankingQuery): number {
+  const { name, aliases, prior, isVendorNamed } = candidate;
+  let nameScore = matchName(parseName(name), terms, candidate).score;
+  for (const alias of aliases?.split(ALIAS_SEPARATOR) ?? []) {
+    const { score, isComplete } = matchName(parseName(alias), terms, candidate);
+    if (isComplete) nameScore = Math.max(nameScore, score + WEIGHTS.alias);
   }
-  return candidate.prior + nameScore + (vendorStems ? WEIGHTS.namedVendor : 0);
+  if (!isVendorNamed) return prior + nameScore;
+  // A vendor's name alone says little about the product, so popularity decides.
+  return WEIGHTS.namedVendor + (isVendorOnly ? 2 * prior + nameScore / 4 : prior + nameScore);
 }
 
 interface ScoredCandidate {
@@ -143,32 +138,33 @@ function compareScores(first: ScoredCandidate, second: ScoredCandidate): number 
   return second.score - first.score || first.candidate.rank - second.candidate.rank;
 }
 
-/** Increments the count of `key` and returns its previous value. */
-function countOccurrence(counts: Map<string, number>, key: string): number {
-  const count = counts.get(key) ?? 0;
-  counts.set(key, count + 1);
-  return count;
-}
-
 /** Lowers each score once for every better candidate that is a near-duplicate. */
-function penalizeRepeats(sorted: ScoredCandidate[]): void {
+function penalizeRepeats(sorted: ScoredCandidate[], isVendorOnly: boolean): void {
   const counts = new Map<string, number>();
+  const countEarlier = (key: string): number => {
+    const count = counts.get(key) ?? 0;
+    counts.set(key, count + 1);
+    return count;
+  };
+  // A query for one of a vendor's products lists its sizes together; an overview does not.
+  const sizeWeight = isVendorOnly ? WEIGHTS.sameVendorAndName : WEIGHTS.sameVendorAndProduct;
   for (const scored of sorted) {
     const { name, vendor, isVendorNamed } = scored.candidate;
-    const { signature } = parseName(name);
-    scored.score += countOccurrence(counts, `${vendor}|${signature}`) * WEIGHTS.repeatedProduct;
+    const { signature, productSignature } = parseName(name);
+    scored.score += countEarlier(`name|${vendor}|${signature}`) * WEIGHTS.sameVendorAndName;
+    scored.score += countEarlier(`size|${vendor}|${productSignature}`) * sizeWeight;
     if (vendor !== null && !isVendorNamed) {
-      scored.score += countOccurrence(counts, `|${signature}`) * WEIGHTS.repeatedName;
-      scored.score += countOccurrence(counts, vendor) * WEIGHTS.repeatedVendor;
+      scored.score += countEarlier(`product|${productSignature}`) * WEIGHTS.sameProduct;
+      scored.score += countEarlier(`vendor|${vendor}`) * WEIGHTS.sameVendor;
     }
   }
 }
 
-/** Returns the `rank` of each of `candidates`, best match for `terms` first. */
-export function rankCandidates(candidates: Candidate[], terms: QueryTerm[]): number[] {
+/** Returns the `rank` of each of `candidates`, best match for `query` first. */
+export function rankCandidates(candidates: Candidate[], query: RankingQuery): number[] {
   const scored = candidates
-    .map((candidate) => ({ candidate, score: scoreCandidate(candidate, terms) }))
+    .map((candidate) => ({ candidate, score: scoreCandidate(candidate, query) }))
     .sort(compareScores);
-  penalizeRepeats(scored);
+  penalizeRepeats(scored, query.isVendorOnly);
   return scored.sort(compareScores).map(({ candidate }) => candidate.rank);
 }

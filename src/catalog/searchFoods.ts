@@ -2,10 +2,11 @@ import { parseBarcode } from '@/domain/barcode';
 import { createQueryTerms, splitQueryWords, type QueryTerm } from '@/domain/searchText';
 
 import { correctSpelling } from './correctSpelling';
-import { createMatchExpression, createVendorExpression } from './matchExpression';
+import { createMatchExpression, joinTokens } from './matchExpression';
 import { rankCandidates, type Candidate } from './rankCandidates';
 import { readFoods } from './readFoods';
 import type { CatalogDatabase, FoodSearchPage, FoodSearchRequest } from './types';
+import { readVocabulary, type VocabularyMatches } from './vocabulary';
 
 export const PAGE_SIZE = 30;
 
@@ -18,9 +19,28 @@ const TYPO_CHECK_MATCH_COUNT = 25;
 /** The best matches of a query by static rank. The remaining matches follow in static order. */
 interface CandidateWindow {
   terms: QueryTerm[];
+  vocabulary: VocabularyMatches;
   expression: string;
   candidates: Candidate[];
 }
+
+function selectMatches(isVendorNamed: 0 | 1, limit: number): string {
+  return `SELECT * FROM (
+    SELECT rowid AS food_rank, ${isVendorNamed} AS is_named FROM food_index
+    WHERE food_index MATCH ? ORDER BY rowid LIMIT ${limit})`;
+}
+
+const SELECT_CANDIDATES = `
+  SELECT foods.rank, foods.name, aliases, vendors.name AS vendor, prior, isVendorNamed
+  FROM (
+    SELECT food_rank, max(is_named) AS isVendorNamed
+    FROM (${selectMatches(0, GENERAL_WINDOW_SIZE)} UNION ALL ${selectMatches(1, VENDOR_WINDOW_SIZE)})
+    GROUP BY food_rank)
+  CROSS JOIN foods ON foods.rank = food_rank
+  LEFT JOIN vendors ON vendors.id = foods.vendor_id`;
+
+/** An empty phrase, which matches no row. */
+const NO_MATCH_EXPRESSION = '""';
 
 async function readWindow(
   database: CatalogDatabase,
@@ -28,22 +48,20 @@ async function readWindow(
   request: FoodSearchRequest,
 ): Promise<CandidateWindow> {
   const terms = createQueryTerms(words);
-  const expression = createMatchExpression(terms, request);
-  if (terms.length === 0) return { terms, expression, candidates: [] };
+  const vocabulary = await readVocabulary(database, words);
+  const expression = createMatchExpression(terms, vocabulary, request);
+  if (terms.length === 0) return { terms, vocabulary, expression, candidates: [] };
 
-  const selectMatches = (isVendorNamed: 0 | 1, limit: number): string =>
-    `SELECT * FROM (SELECT rowid AS food_rank, ${isVendorNamed} AS is_named FROM food_index
-       WHERE food_index MATCH ? ORDER BY rowid LIMIT ${limit})`;
-  const candidates = await database.getAllAsync<Candidate>(
-    `SELECT foods.rank, foods.name, aliases, vendors.name AS vendor, prior, isVendorNamed
-     FROM (SELECT food_rank, max(is_named) AS isVendorNamed
-       FROM (${selectMatches(0, GENERAL_WINDOW_SIZE)} UNION ALL ${selectMatches(1, VENDOR_WINDOW_SIZE)})
-       GROUP BY food_rank)
-     CROSS JOIN foods ON foods.rank = food_rank
-     LEFT JOIN vendors ON vendors.id = foods.vendor_id`,
-    [expression, `${createVendorExpression(words)} AND ${expression}`],
-  );
-  return { terms, expression, candidates };
+  const { vendorTokens } = vocabulary;
+  const vendorExpression =
+    vendorTokens.length > 0
+      ? `${joinTokens(vendorTokens, 'OR')} AND ${expression}`
+      : NO_MATCH_EXPRESSION;
+  const candidates = await database.getAllAsync<Candidate>(SELECT_CANDIDATES, [
+    expression,
+    vendorExpression,
+  ]);
+  return { terms, vocabulary, expression, candidates };
 }
 
 /** Returns the ranks of the matches outside `window`, in static order. */
@@ -72,10 +90,13 @@ async function readPage(
   window: CandidateWindow,
   pageIndex: number,
 ): Promise<Omit<FoodSearchPage, 'correctedQuery'>> {
-  const { candidates, terms } = window;
+  const { candidates, terms, vocabulary } = window;
   const start = pageIndex * PAGE_SIZE;
   // One rank beyond the page shows whether another page exists.
-  const ranks = rankCandidates(candidates, terms).slice(start, start + PAGE_SIZE + 1);
+  const ranks = rankCandidates(candidates, { terms, isVendorOnly: vocabulary.isVendorOnly }).slice(
+    start,
+    start + PAGE_SIZE + 1,
+  );
   const isWindowComplete = terms.length > 0 && candidates.length < GENERAL_WINDOW_SIZE;
   if (ranks.length <= PAGE_SIZE && !isWindowComplete) {
     const offset = Math.max(0, start - candidates.length);
@@ -107,7 +128,12 @@ export async function searchFoods(
   const window = await readWindow(database, words, request);
   const matchCount = window.candidates.length;
   if (words.length > 0 && matchCount < TYPO_CHECK_MATCH_COUNT) {
-    const correctedWords = await correctSpelling(database, words, matchCount > 0);
+    const correctedWords = await correctSpelling(
+      database,
+      words,
+      window.vocabulary,
+      matchCount > 0,
+    );
     const corrected = correctedWords && (await readWindow(database, correctedWords, request));
     if (corrected && corrected.candidates.length > matchCount) {
       const page = await readPage(database, corrected, pageIndex);

@@ -1,4 +1,4 @@
-import { SYNONYM_GROUPS, SYNONYM_EXPANSIONS } from './searchTextSynonyms';
+import { OPEN_COMPOUNDS, SYNONYM_EXPANSIONS, SYNONYM_GROUPS } from './searchTextSynonyms';
 
 /** One word of a query. */
 export interface QueryTerm {
@@ -16,7 +16,18 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the'
 
 const PLAIN_TEXT = /^[a-z ,-]*$/;
 const WORD = /[a-z\u00df-\u1fff\u2c00-\ud7ff][a-z0-9\u00df-\u1fff\u2c00-\ud7ff]*|\d+%?/g;
-const HYPHENATED_WORDS = /[^\s,-]+(?:-[^\s,-]+)+/g;
+
+const OPEN_COMPOUNDS_BY_JOINED_FORM = new Map(
+  OPEN_COMPOUNDS.map((compound) => [compound.replace(' ', ''), compound]),
+);
+const JOINED_COMPOUND = new RegExp(
+  `\\b(?:${[...OPEN_COMPOUNDS_BY_JOINED_FORM.keys()].join('|')})`,
+  'g',
+);
+const COMPOUND = new RegExp(
+  `[^\\s,-]+(?:-[^\\s,-]+)+|\\b(?:${OPEN_COMPOUNDS.join('|').replace(/ /g, ' ?')})`,
+  'gi',
+);
 
 /** Removes accents and rewrites punctuation that belongs to a word. `text` is in lower case. */
 function normalizePunctuation(text: string): string {
@@ -31,11 +42,20 @@ function normalizePunctuation(text: string): string {
     .replace(/\b([a-z]) ?& ?([a-z]s?)\b/g, '$1$2');
 }
 
-/** Splits `text` into lower-case words without accents or apostrophes. "M&M's" is one word. */
+/**
+ * Splits `text` into lower-case words without accents or apostrophes. "M&M's" is one word and
+ * "hotdog" is two.
+ */
 export function splitWords(text: string): string[] {
   const lowerCaseText = text.toLowerCase();
-  const isPlain = PLAIN_TEXT.test(lowerCaseText);
-  return (isPlain ? lowerCaseText : normalizePunctuation(lowerCaseText)).match(WORD) ?? [];
+  const plainText = PLAIN_TEXT.test(lowerCaseText)
+    ? lowerCaseText
+    : normalizePunctuation(lowerCaseText);
+  return (
+    plainText
+      .replace(JOINED_COMPOUND, (joined) => OPEN_COMPOUNDS_BY_JOINED_FORM.get(joined) ?? joined)
+      .match(WORD) ?? []
+  );
 }
 
 /** Returns the form that a word's singular and plural share: "berri" for "berry" and "berries". */
@@ -52,12 +72,24 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Returns the distinct tokens of a food's label. "Chick-fil-A" also gives "chickfila". */
-export function createSearchTokens(text: string): string[] {
-  const compounds = (text.match(HYPHENATED_WORDS) ?? [])
+/** Returns the stems of `text` in order, without stop words. */
+export function splitStems(text: string): string[] {
+  return splitWords(text)
+    .filter((word) => !isStopWord(word))
+    .map(stemWord);
+}
+
+/** Returns the words of `text`, then its compounds joined: "Chick-fil-A" adds "chickfila". */
+export function listSearchableWords(text: string): string[] {
+  const compounds = (text.match(COMPOUND) ?? [])
     .map((compound) => splitWords(compound).join(''))
     .filter((compound) => /^[a-z]+$/.test(compound));
-  return [...new Set([...splitWords(text), ...compounds].map(stemWord))];
+  return [...splitWords(text), ...compounds];
+}
+
+/** Returns the distinct tokens by which a food with the label `text` is found. */
+export function createSearchTokens(text: string): string[] {
+  return [...new Set(listSearchableWords(text).map(stemWord))];
 }
 
 function createSynonymIndex(): Map<string, string[][]> {

@@ -11,9 +11,9 @@ import { createLabelServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, RejectRow, SourceFood, SourceNutrients, Vendor } from '../sourceFood';
 import { tidyText } from '../text/casing';
-import { createProductName, listLeadingPhrases } from '../text/productName';
+import { createProductName } from '../text/productName';
 import { createServingLabel } from '../text/servingLabel';
-import { createBrand, findWellKnownVendor, listVendorKeys } from '../vendorNames';
+import { createBrand, findLeadingVendor, listVendorKeys } from '../vendorNames';
 
 const PRODUCT_COLUMNS = [
   'fdc_id',
@@ -143,11 +143,7 @@ async function readCurrentProducts(
 
 /** Without a brand name, a well-known brand that starts the description beats the owner's name. */
 function chooseBrand({ brand, owner }: Product, description: string): Vendor | null {
-  if (brand) return brand;
-  const leadingBrand = listLeadingPhrases(tidyText(description))
-    .map(({ key }) => findWellKnownVendor('brand', key))
-    .find((vendor) => vendor !== undefined);
-  return leadingBrand ?? owner;
+  return brand ?? findLeadingVendor('brand', tidyText(description))?.vendor ?? owner;
 }
 
 const categorize = createCategorizer('fdc');

@@ -45,11 +45,18 @@ function parseKnownAmount(cell: string): number | null {
   return parseAmount(cell) || null;
 }
 
-function createFood(row: Row<(typeof COLUMNS)[number]>, chainName: string): SourceFood {
-  // Names are slugs in which "&" became "and".
-  const name = toSentenceCase(
-    tidyText(row['Food Name']).replace(/\b(m|pb|a)and(ms?|j|w)\b/g, '$1&$2'),
+/** Names are slugs, in which "&" became "and" and other punctuation was dropped. */
+function restorePunctuation(slug: string): string {
+  return toSentenceCase(
+    tidyText(slug)
+      .replace(/\b(m|pb|a)and(ms?|j|w)\b/g, '$1&$2')
+      .replace(/\b([12]) milk\b/g, '$1% milk')
+      .replace(/\b1 ([2348]) (?=(lb|pound|sheet|chicken|rack)\b)/g, '1/$1 '),
   );
+}
+
+function createFood(row: Row<(typeof COLUMNS)[number]>, chainName: string): SourceFood {
+  const name = restorePunctuation(row['Food Name']);
   return {
     dataset: 'cfd',
     sourceId: parseSourceId(row['']),

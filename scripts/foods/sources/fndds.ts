@@ -4,11 +4,12 @@ import type { Serving } from '@/domain/food';
 
 import { createCategorizer } from '../categorize';
 import { groupBy } from '../collections';
+import { applyEverydayDish } from '../everydayFoods';
 import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTable';
 import { createServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, SourceFood } from '../sourceFood';
-import { tidyText } from '../text/casing';
+import { tidyText, toSentenceCase } from '../text/casing';
 import { createServingLabel } from '../text/servingLabel';
 import { findWellKnownVendor, getVendorKey } from '../vendorNames';
 
@@ -54,7 +55,7 @@ function createServings(rows: Row<(typeof PORTION_COLUMNS)[number]>[]): Serving[
   if (!typicalGrams) return servings;
   const getDistance = ({ label, grams }: Serving): number =>
     Math.abs(Math.log(grams / typicalGrams)) +
-    (/yields|cubic inch|not eaten|calorie/.test(label) ? 2 : 0);
+    (/yields|cubic inch|not eaten|calorie|personal size|single serving$/.test(label) ? 2 : 0);
   const nearest = [...servings].sort((first, second) => getDistance(first) - getDistance(second));
   return [...new Set([...nearest.slice(0, 1), ...servings])];
 }
@@ -65,9 +66,20 @@ function parseDescription(description: string): Pick<SourceFood, 'name' | 'vendo
     /^Baby Toddler/,
     'Baby or toddler',
   );
+  if (/^(Iced )?Coffee/.test(name)) return { name: toSentenceCase(name), vendor: null };
   const [, item = '', company = ''] = /^(.*) \((.+)\)$/.exec(name) ?? [];
   const chain = findWellKnownVendor('restaurant', getVendorKey(company));
   return chain ? { name: item, vendor: chain } : { name, vendor: null };
+}
+
+/** Names the starch that a description leaves out although users expect it. */
+function findOmission(description: string, descriptions: Set<string>): string | undefined {
+  if (/^Hot dog(,|$)/.test(description)) return 'Without bun';
+  // That "Burrito bowl, chicken" has no rice shows only in "Burrito bowl, chicken, with rice".
+  const hasRiceVariant = [', with rice', ' and rice'].some((ending) =>
+    descriptions.has(description + ending),
+  );
+  return hasRiceVariant ? 'Without rice' : undefined;
 }
 
 function getPriorAdjustment(description: string, categoryNumber: string): number {
@@ -100,15 +112,11 @@ async function importFoods(dataDirectory: string): Promise<SourceFood[]> {
     const categoryNumber = row['WWEIA Category number'];
     const [nutrientRow] = nutrientRows.get(getCode(row)) ?? [];
     const naming = parseDescription(description);
-    // "Burrito bowl, chicken" has no rice, which shows only in "Burrito bowl, chicken, with rice".
-    const excludesRice = [', with rice', ' and rice'].some((ending) =>
-      descriptions.has(description + ending),
-    );
-    return {
+    return applyEverydayDish({
       dataset: 'fndds',
       sourceId: parseSourceId(getCode(row)),
       ...naming,
-      detail: excludesRice ? 'Without rice' : undefined,
+      detail: findOmission(description, descriptions),
       category: categorize(categoryNumber, description),
       basis: 'mass',
       servings: createServings(portionRows.get(getCode(row)) ?? []),
@@ -125,7 +133,7 @@ async function importFoods(dataDirectory: string): Promise<SourceFood[]> {
         .replace(EXCLUSION_NOTE, '')
         .replace(UNSPECIFIED, ''),
       priorAdjustment: naming.vendor ? -6 : getPriorAdjustment(description, categoryNumber),
-    };
+    });
   });
 }
 

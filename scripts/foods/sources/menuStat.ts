@@ -6,8 +6,9 @@ import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTabl
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, RejectRow, SourceFood } from '../sourceFood';
 import { tidyText, toSentenceCase } from '../text/casing';
+import { removeLeadingBrand } from '../text/productName';
 import { GENERIC_SERVING_LABEL } from '../text/servingLabel';
-import { CHAIN_ROWS } from '../vendorNames';
+import { CHAIN_ROWS, getVendorKey } from '../vendorNames';
 import { SERVING_COLUMNS, parsePortion } from './menuStatServing';
 
 const COLUMNS = [
@@ -32,7 +33,7 @@ const DOUBT_NOTE = /could not confirm|incorrect|broken/i;
 const MAX_QUALIFIER_LENGTH = 60;
 
 const PRIOR_ADJUSTMENTS: Record<string, number> = {
-  'Toppings & Ingredients': -10,
+  'Toppings & Ingredients': -16,
   Beverages: -3,
   Burgers: 2,
   Sandwiches: 2,
@@ -56,25 +57,39 @@ interface MenuItem {
 
 const categorize = createCategorizer('menustat');
 
+function createItemName(
+  itemName: string,
+  qualifier: string,
+  menuCategory: string,
+  chainName: string,
+): string {
+  const segments = itemName
+    .replace(/ ?- /g, ', ')
+    .replace(/\bw\/o(ut)?\b/gi, 'without')
+    .replace(/\bw\/ ?/gi, 'with ')
+    .split(', ');
+  const name = toSentenceCase(removeLeadingBrand(segments, [getVendorKey(chainName)]).join(', '));
+  // Subway gives the length of many sandwiches only in the description.
+  const length =
+    menuCategory === 'Sandwiches' && !name.includes('"') && /^\d+"/.exec(qualifier)?.[0];
+  if (length) return `${name}, ${length}`;
+  // 'Pepperoni, 12" medium hand tossed' would pass for a slice of pizza with no carbs.
+  const isPizzaPart =
+    menuCategory.startsWith('Toppings') && /pizza|crust|hand tossed/i.test(name + qualifier);
+  return isPizzaPart ? `${name} (ingredient only)` : name;
+}
+
 function createItem(row: Row<(typeof COLUMNS)[number]>, chainName: string): MenuItem {
   const itemName = tidyText(row.item_name);
   const description = tidyText(row.item_description);
   const qualifier = description.startsWith(itemName)
     ? tidyText(description.slice(itemName.length))
     : '';
-  const name = toSentenceCase(
-    itemName
-      .replace(/ - /g, ', ')
-      .replace(/\bw\/(?!o) ?/gi, 'with ')
-      .replace(/\bw\/o(ut)?\b/gi, 'without'),
-  );
-  const [firstSection = ''] = qualifier.split(', ');
-  // Subway gives the length of many sandwiches only in the description.
-  const length = name.includes('"') ? undefined : /^\d+"/.exec(firstSection)?.[0];
+  const name = createItemName(itemName, qualifier, row.food_category, chainName);
   const food: SourceFood = {
     dataset: 'menustat',
     sourceId: parseSourceId(row.menu_item_id),
-    name: length && row.food_category === 'Sandwiches' ? `${name}, ${length}` : name,
+    name,
     vendor: { source: 'restaurant', name: chainName },
     category: categorize(row.food_category, `${name}, ${qualifier}`),
     ...parsePortion(row),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Serving } from '@/domain/food';
 
 import { createCategorizer } from '../categorize';
-import { readEverydayFoods } from '../everydayFoods';
+import { applyEverydayFood } from '../everydayFoods';
 import { parseAmount, parseSourceId, streamRecords } from '../readTable';
 import { createServing } from '../servings';
 import type { Importer, SourceFood } from '../sourceFood';
@@ -12,7 +12,7 @@ import { createServingLabel } from '../text/servingLabel';
 import { parseSr28Description } from './sr28Names';
 
 /** Field positions in FOOD_DES.txt and ABBREV.txt, which have no header. */
-const DESCRIPTION_FIELDS = { group: 1, description: 2, commonName: 4, manufacturer: 5 };
+const DESCRIPTION_FIELDS = { group: 1, description: 2, commonName: 4 };
 const NUTRIENT_FIELDS = { kcal: 3, protein: 4, fat: 5, carbs: 7, fiber: 8, sugars: 9 };
 const PORTION_WEIGHT_FIELDS = [48, 50];
 
@@ -40,9 +40,7 @@ async function readRecords(fileName: string): Promise<Map<number, string[]>> {
 function createServings(fields: string[]): Serving[] {
   const servings = PORTION_WEIGHT_FIELDS.flatMap((index) => {
     const grams = parseAmount(fields[index]);
-    const text = (fields[index + 1] ?? '')
-      .replace(/,? *\( ?1 (NLEA )?serving ?\)|NLEA /gi, '')
-      .replace(/, +\(/, ' (');
+    const text = (fields[index + 1] ?? '').replace(/,? *\( ?1 (NLEA )?serving ?\)|NLEA /gi, '');
     const label = createServingLabel(text);
     return grams && label ? [createServing(label, grams)] : [];
   });
@@ -64,7 +62,6 @@ function getPriorAdjustment(
 async function importFoods(): Promise<SourceFood[]> {
   const descriptions = await readRecords('FOOD_DES.txt');
   const nutrientRecords = await readRecords('ABBREV.txt');
-  const everydayFoods = readEverydayFoods();
   const categorize = createCategorizer('sr28');
 
   return [...descriptions].map(([sourceId, descriptionFields]) => {
@@ -74,13 +71,13 @@ async function importFoods(): Promise<SourceFood[]> {
     const getAmount = (field: keyof typeof NUTRIENT_FIELDS): number | null =>
       parseAmount(fields[NUTRIENT_FIELDS[field]]);
     const description = getText('description');
-    const naming = parseSr28Description(description, getText('manufacturer'));
+    const naming = parseSr28Description(description);
 
     const food: SourceFood = {
       dataset: 'sr28',
       sourceId,
       ...naming,
-      category: categorize(getText('group'), description),
+      category: categorize(`${getText('group')} ${description}`, naming.name),
       basis: 'mass',
       servings: createServings(fields),
       nutrients: {
@@ -95,14 +92,7 @@ async function importFoods(): Promise<SourceFood[]> {
       keywords: `${description.replace(/\(includes.*/i, '')}, ${getText('commonName').replace(/includes USDA.*/i, '')}`,
       priorAdjustment: getPriorAdjustment(getText('group'), naming),
     };
-    const everydayFood = everydayFoods.get(sourceId);
-    if (!everydayFood) return food;
-    // Serving labels are searchable so that "large egg" and "slice of bread" match.
-    const keywords = [
-      everydayFood.detail,
-      ...everydayFood.servings.map(({ label }) => label.replace(/\(.*|\d+/g, '')),
-    ];
-    return { ...food, ...everydayFood, vendor: null, keywords: keywords.join(', ') };
+    return applyEverydayFood(food);
   });
 }
 

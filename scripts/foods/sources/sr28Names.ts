@@ -1,7 +1,8 @@
+import { readCurationTable } from '../readTable';
 import type { SourceFood, Vendor } from '../sourceFood';
-import { capitalizeFirstLetter, tidyText, toSentenceCase, toTitleCase } from '../text/casing';
-import { createProductName, listLeadingPhrases } from '../text/productName';
-import { createBrand, findWellKnownVendor, getVendorKey, listVendorKeys } from '../vendorNames';
+import { capitalizeProperNames, tidyText, toSentenceCase, toTitleCase } from '../text/casing';
+import { createProductName } from '../text/productName';
+import { createBrand, findLeadingVendor, getVendorKey, listVendorKeys } from '../vendorNames';
 
 /** Leading segments that only file a food under a heading. */
 const HEADING =
@@ -12,7 +13,7 @@ const PARENT_COMPANY =
   /\b(MARS SNACKFOOD US|M&M MARS|THE COCA-COLA COMPANY|PEPSICO QUAKER|QUAKER OATS(?=, GATORADE)|UNILEVER|FRITOLAY|KRAFT FOODS(?=, [A-Z])|MCKEE BAKING|INTERSTATE BRANDS CORP|GEORGE WESTON BAKERIES|CONTINENTAL MILLS|HAIN CELESTIAL GROUP), /;
 /** SR28 prints brand names, and nothing else but these abbreviations, in capitals. */
 const CAPITALIZED_PHRASE =
-  /\b(?!(?:USDA|BBQ|USA|DHA|ARA|NFS|NFSMI|NLEA|RTE|RTF|EMI|TSUNOMATA|KAMUT)\b)[A-Z][A-Z'.&-]{2,}(?: (?:[A-Z][A-Z'.&-]+|&)(?![a-z]))*(?![a-z])/;
+  /\b(?!(?:USDA|BBQ|USA|DHA|ARA|NFS|NFSMI|NLEA|RTE|RTF|EMI|TSUNOMATA|KAMUT|VPP)\b)[A-Z][A-Z'.&-]{2,}(?: (?:[A-Z][A-Z'.&-]+|&)(?![a-z]))*(?![a-z])/;
 
 function createPlainName(description: string): string {
   const name = description
@@ -22,33 +23,33 @@ function createPlainName(description: string): string {
     .replace(/^fast foods?, (?:pizza chain, )?(.*)$/i, '$1, fast food')
     .replace(/^restaurant, ([^,]+), (.*)$/i, '$2, $1 restaurant')
     .replace(/, broilers? or fryers/, '');
-  return capitalizeFirstLetter(name);
+  return capitalizeProperNames(name);
 }
 
-function findBrand(text: string, manufacturer: string): Vendor | null {
+/** Brands that the capitals in a description do not delimit, such as "3 MUSKETEERS". */
+const IRREGULAR_BRANDS = readCurationTable('sr28Brands.csv', ['phrase', 'brand']);
+
+function findBrand(text: string): Vendor | null {
+  const irregular = IRREGULAR_BRANDS.find(({ phrase }) => text.includes(phrase));
+  if (irregular) return createBrand(irregular.brand);
   const phrase = CAPITALIZED_PHRASE.exec(text);
-  if (!phrase) return createBrand(manufacturer);
-  const wellKnown = listLeadingPhrases(text.slice(phrase.index))
-    .map(({ key }) => findWellKnownVendor('brand', key))
-    .find((vendor) => vendor !== undefined);
-  return wellKnown ?? createBrand(toTitleCase(phrase[0]));
+  if (!phrase) return null;
+  return (
+    findLeadingVendor('brand', text.slice(phrase.index))?.vendor ??
+    createBrand(toTitleCase(phrase[0]))
+  );
 }
 
 /** Splits an SR28 description into a display name and the brand or chain that it mentions. */
 export function parseSr28Description(
   publishedDescription: string,
-  manufacturer: string,
 ): Pick<SourceFood, 'name' | 'vendor'> {
   const description = tidyText(publishedDescription.replace(COMMODITY_NOTE, ''));
-  const chainMatch = listLeadingPhrases(description)
-    .map(({ key, rest }) => ({ chain: findWellKnownVendor('restaurant', key), rest }))
-    .find(({ chain }) => chain !== undefined);
-  if (chainMatch?.chain && /^\S*[A-Z]\S*[A-Z]|^ON THE/.test(description)) {
-    return { vendor: chainMatch.chain, name: toSentenceCase(tidyText(chainMatch.rest)) };
-  }
-
   const text = description.replace(HEADING, '').replace(PARENT_COMPANY, '');
-  const brand = findBrand(text, manufacturer);
+  const chain = CAPITALIZED_PHRASE.test(text) ? findLeadingVendor('restaurant', text) : undefined;
+  if (chain) return { vendor: chain.vendor, name: toSentenceCase(tidyText(chain.rest)) };
+
+  const brand = findBrand(text);
   if (!brand) return { vendor: null, name: createPlainName(description) };
 
   const brandKeys = listVendorKeys(brand);

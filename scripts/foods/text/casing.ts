@@ -39,12 +39,16 @@ function capitalizeAfterMc(text: string): string {
   );
 }
 
-/** Converts `text` to sentence case, keeping the spellings in `curation/properNames.csv`. */
-export function toSentenceCase(text: string): string {
+/** Gives the lower-case words of `text` the spellings in `curation/properNames.csv`. */
+export function capitalizeProperNames(text: string): string {
   const withProperNames = text
-    .toLowerCase()
-    .replace(PROPER_NAME, (match) => PROPER_SPELLINGS.get(match) ?? match);
+    .replace(PROPER_NAME, (match) => PROPER_SPELLINGS.get(match) ?? match)
+    .replace(/\b(?:[a-z]\.)+[a-z]\b/g, (initials) => initials.toUpperCase());
   return capitalizeFirstLetter(capitalizeAfterMc(withProperNames));
+}
+
+export function toSentenceCase(text: string): string {
+  return capitalizeProperNames(text.toLowerCase());
 }
 
 /** Converts a company name to title case. Short words without a vowel count as initials. */

@@ -1,11 +1,11 @@
 import { createVendorKey } from '@/catalog/format';
-import { isStopWord, splitWords, stemWord } from '@/domain/searchText';
+import { splitStems, splitWords } from '@/domain/searchText';
 
 import { keepFirstByKey } from '../collections';
 import { tidyText, toSentenceCase } from './casing';
 
 const SIZE =
-  /\(?(?:\b\d+ ?[-/x] ?)*(?<![\w/])\d*\.?\d+[ -]?(?:fl\.? ?oz|fluid ounces?|fo|oz|onz|oza|ounces?|lbs?|pounds?|ct|count|pk|pack|ml|liters?|litres?|ltr|l|gal|gallons?|quarts?|qt|kg|grm|ea|g(?!,? (?:of )?(?:protein|net|sugar|fiber|total|fat)))\b\.?\)?/gi;
+  /\(?(?<![\w.])(?:\d+ ?[-/x] ?)*\d*\.?\d+[ -]?(?:fl\.? ?oz|fluid ounces?|fo|oz|onz|oza|ounces?|lbs?|pounds?|ct|count|pk|pack|ml|liters?|litres?|ltr|l|gal|gallons?|quarts?|qt|kg|grm|ea|g(?!,? (?:of )?(?:protein|net|sugar|fiber|total|fat)))\b\.?\)?/gi;
 const PACKAGING =
   /\b(net wt\.?|plastic|glass|aluminum|bottles?|cans?|box(es)?|bags?|packs?|packages?|cartons?|jars?|jugs?|tubs?|trays?|pouch(es)?|canisters?|case|each|per|total|fridge|\d+x?)\b/gi;
 const TRAILING_PACKAGING =
@@ -15,22 +15,16 @@ const TRAILING_PACKAGING =
 function removePackageSize(text: string): string {
   const sizeIndex = text.search(SIZE);
   if (sizeIndex < 0) return text;
-  const start = text.slice(0, sizeIndex).trimEnd().replace(TRAILING_PACKAGING, '');
+  const start = tidyText(text.slice(0, sizeIndex)).replace(TRAILING_PACKAGING, '');
   const end = text.slice(sizeIndex).replace(SIZE, '');
   return `${start} ${start === '' ? end : end.replace(PACKAGING, '')}`;
-}
-
-function listStems(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !isStopWord(word))
-    .map(stemWord);
 }
 
 /** Drops each segment whose words all occur in earlier segments. */
 function removeRepeatedSegments(segments: string[]): string[] {
   const seenStems = new Set<string>();
   return segments.filter((segment) => {
-    const stems = listStems(segment);
+    const stems = splitStems(segment);
     const isNew = stems.some((stem) => !seenStems.has(stem));
     stems.forEach((stem) => seenStems.add(stem));
     return isNew;
@@ -50,7 +44,7 @@ export function listLeadingPhrases(text: string): { key: string; rest: string }[
 }
 
 /** Removes a leading brand, unless that leaves less than a name: "Cheerios cereal" stays. */
-function removeLeadingBrand(segments: string[], brandKeys: string[]): string[] {
+export function removeLeadingBrand(segments: string[], brandKeys: string[]): string[] {
   const [first = '', ...others] = segments;
   const rest = listLeadingPhrases(first).find(({ key }) => brandKeys.includes(key))?.rest;
   if (rest === '' && others.length > 0) return removeLeadingBrand(others, brandKeys);
@@ -67,4 +61,14 @@ export function createProductName(description: string, brandKeys: string[]): str
   const segments = tidyText(removePackageSize(text).replace(TRAILING_PACKAGING, '')).split(', ');
   const name = removeRepeatedSegments(removeLeadingBrand(segments, brandKeys)).join(', ');
   return toSentenceCase(tidyText(name) || text);
+}
+
+const VAGUE_NAME =
+  /^(bars?|bites|candy|candies|cereal|chips|classic|cookies|crackers|drink|beverage|minis?|original|regular|snacks?|soda|thins|fun size|king size)$/i;
+
+/** Puts `brand` before a name that says too little ("Bars"), and gives a leading brand its casing. */
+export function includeBrand(name: string, brand: string): string {
+  if (VAGUE_NAME.test(name)) return `${brand} ${name.toLowerCase()}`;
+  const startsWithBrand = `${name} `.toLowerCase().startsWith(`${brand.toLowerCase()} `);
+  return startsWithBrand ? brand + name.slice(brand.length) : name;
 }

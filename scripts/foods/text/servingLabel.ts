@@ -32,6 +32,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/\b(pc|ea)\b\.?/g, 'piece'],
   [/\bpkg\b\.?/g, 'package'],
   [/^(per|about|approx\w*\.?|abt\.?) |\|.*$|\b(about|per serving|per container)$/g, ''],
+  [/^1 serving,? \(? ?(?=[\d.])(?![\d.]+ (g|ml)\b)|, (1 )?serving$/g, ''],
+  [/, ?\(/g, ' ('],
   [/^one\b/, '1'],
   [/^two\b/, '2'],
 ];
@@ -41,7 +43,7 @@ export function formatAmount(amount: number): string {
   const whole = Math.floor(amount);
   for (const [fraction, glyph] of Object.entries(FRACTION_GLYPHS)) {
     const [numerator = 0, denominator = 1] = fraction.split('/').map(Number);
-    if (Math.abs(amount - whole - numerator / denominator) < 0.004) return `${whole || ''}${glyph}`;
+    if (Math.abs(amount - whole - numerator / denominator) < 0.008) return `${whole || ''}${glyph}`;
   }
   const denominator = Math.round(1 / amount);
   const isUnitFraction = denominator > 4 && Math.abs(amount * denominator - 1) < 0.02;
