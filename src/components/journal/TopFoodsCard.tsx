@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { amountRowStyles } from '@/components/food/AmountRow';
+import { AppText } from '@/components/ui/AppText';
+import { CarbFigures } from '@/components/ui/CarbFigures';
+import { RowCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatCount } from '@/domain/numbers';
+import { HEADLINE_LABELS, type Headline } from '@/domain/nutrition';
+import { formatShare, type TopFood, type Trends } from '@/domain/trends';
+
+function TopFoodRow({ food, headline }: { food: TopFood; headline: Headline }): ReactNode {
+  const details = [
+    food.vendorName,
+    formatCount(food.entryCount, 'entry', 'entries'),
+    formatShare(food.share),
+  ];
+  return (
+    <View accessible style={amountRowStyles.row}>
+      <View style={amountRowStyles.text}>
+        <AppText weight="medium" numberOfLines={2}>
+          {food.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <CarbFigures counts={food} headline={headline} />
+    </View>
+  );
+}
+
+interface Props {
+  trends: Trends;
+  headline: Headline;
+}
+
+/** Names the food that contributes most, and opens the list of the top foods. */
+export function TopFoodsCard({ trends: { topFoods, bars }, headline }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const [firstFood] = topFoods;
+  if (!firstFood) return null;
+
+  const countName = HEADLINE_LABELS[headline].toLowerCase();
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          icon="podium-outline"
+          title="Top foods"
+          subtitle={`${firstFood.name} · ${formatShare(firstFood.share)} of ${countName}`}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowCard>
+      {isOpen && (
+        <Sheet title="Top foods" onClose={() => setIsOpen(false)}>
+          <AppText color="textSecondary">
+            {`These added the most ${countName} over the last ${bars.length} days.`}
+          </AppText>
+          <RowCard>
+            {topFoods.map((food) => (
+              <TopFoodRow key={food.key} food={food} headline={headline} />
+            ))}
+          </RowCard>
+        </Sheet>
+      )}
+    </>
+  );
+}
