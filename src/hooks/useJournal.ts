@@ -1,20 +1,23 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 
-import { listLoggedMonths, readExcerpt, type LocalMonth } from '@/db/repositories/journal';
+import {
+  JOURNAL_PAGE_SIZE,
+  listLoggedMonths,
+  readMonthDays,
+  readTrends,
+  type LocalMonth,
+} from '@/db/repositories/journal';
 import { getSettings } from '@/db/repositories/settings';
 import type { Database } from '@/db/userStore';
-import { getTrailingRange, type LocalDate } from '@/domain/dates';
-import { summarizeDays, type DaySummary } from '@/domain/daySummary';
+import type { LocalDate } from '@/domain/dates';
+import type { DaySummary } from '@/domain/daySummary';
 import type { Headline } from '@/domain/nutrition';
-import { getTrends, type Trends } from '@/domain/trends';
+import type { Trends } from '@/domain/trends';
 
 import { useRuntime } from './useRuntime';
 
 export type { LocalMonth };
-
-/** The number of months that each page adds to the Journal. */
-export const JOURNAL_PAGE_SIZE = 3;
 
 /** What the Journal reads from. A new object replaces it when the Journal has to read again. */
 export interface JournalSource {
@@ -46,19 +49,8 @@ export function useJournalMonths(source: JournalSource): JournalMonths {
   return { months, loadNextPage: () => setLimit(months.length + JOURNAL_PAGE_SIZE) };
 }
 
-/** Returns the logged days of `month`, newest first. */
-export function readMonthDays(db: Database, month: LocalMonth): DaySummary[] {
-  // Dates compare as text, so day 31 is an upper bound for a month of any length.
-  return summarizeDays(readExcerpt(db, { from: `${month}-01`, to: `${month}-31` })).reverse();
-}
-
 export function useMonthDays(source: JournalSource, month: LocalMonth): DaySummary[] {
   return useMemo(() => readMonthDays(source.db, month), [source, month]);
-}
-
-export function readTrends(db: Database, today: LocalDate, dayCount: number): Trends {
-  const range = getTrailingRange(today, dayCount);
-  return getTrends(readExcerpt(db, range), range);
 }
 
 export function useTrends(source: JournalSource, today: LocalDate, dayCount: number): Trends {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { CountingCard } from '@/components/settings/CountingCard';
 import { FoodsCard } from '@/components/settings/FoodsCard';
+import { SyncSettingsRow } from '@/components/sync/SyncSettingsRow';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -17,7 +18,10 @@ export default function SettingsRoute(): ReactNode {
       <CountingCard />
       <SectionLabel>Foods</SectionLabel>
       <FoodsCard />
-
+      <SectionLabel>Sync</SectionLabel>
+      <RowCard>
+        <SyncSettingsRow />
+      </RowCard>
       <SectionLabel>App</SectionLabel>
       <RowCard>
         <AppearanceRow />

@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
 import type { GoalFormValues } from '@/domain/goalForm';
 import type { GoalScope } from '@/domain/goals';
@@ -30,19 +31,20 @@ export function GoalFields({ control, scope }: Props): ReactNode {
         {scopeLabel}
       </AppText>
       <View style={styles.fields}>
-        {FIELDS.map(({ key, label }) => (
-          <FormField
-            key={key}
-            control={control}
-            name={`goals.${scope}.${key}`}
-            label={label}
-            accessibilityLabel={`${scopeLabel} ${label.toLowerCase()} goal in grams`}
-            placeholder="–"
-            suffix="g"
-            isNumeric
-            containerStyle={styles.field}
-          />
-        ))}
+        <FieldRow>
+          {FIELDS.map(({ key, label }) => (
+            <FormField
+              key={key}
+              control={control}
+              name={`goals.${scope}.${key}`}
+              label={label}
+              accessibilityLabel={`${scopeLabel} ${label.toLowerCase()} goal in grams`}
+              placeholder="–"
+              suffix="g"
+              isNumeric
+            />
+          ))}
+        </FieldRow>
       </View>
     </View>
   );
@@ -58,6 +60,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   label: { flexGrow: 1, minWidth: 84 },
-  fields: { flexGrow: 3, flexBasis: 216, flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  fields: { flexGrow: 3, flexBasis: 216 },
 });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { amountRowStyles } from '@/components/food/AmountRow';
 import { AppText } from '@/components/ui/AppText';
 import { CarbFigures, describeCarbCounts } from '@/components/ui/CarbFigures';
 import { Icon } from '@/components/ui/Icon';
@@ -38,8 +37,8 @@ export function DayRow({ day, today, headline }: Props): ReactNode {
       onPress={openDay}
       style={styles.row}
     >
-      <View style={[amountRowStyles.row, styles.body]}>
-        <View style={amountRowStyles.text}>
+      <View style={styles.body}>
+        <View style={styles.text}>
           <AppText weight="semibold">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
             {entryCountText}
@@ -59,6 +58,12 @@ export function DayRow({ day, today, headline }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  body: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm + SPACING.xxs,
+  },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

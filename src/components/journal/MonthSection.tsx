@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RowCard } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -17,13 +18,13 @@ export const MonthSection = memo(function MonthSection({ source, month }: Props)
   const today = useToday();
   const days = useMonthDays(source, month);
   return (
-    <>
+    <View testID={`${month} section`}>
       <SectionLabel isInList>{formatDate(`${month}-01`, 'MMMM yyyy')}</SectionLabel>
       <RowCard>
         {days.map((day) => (
           <DayRow key={day.date} day={day} today={today} headline={source.headline} />
         ))}
       </RowCard>
-    </>
+    </View>
   );
 });

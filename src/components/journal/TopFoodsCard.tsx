@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { amountRowStyles } from '@/components/food/AmountRow';
+import { FoodSummaryView } from '@/components/food/FoodRow';
 import { AppText } from '@/components/ui/AppText';
-import { CarbFigures } from '@/components/ui/CarbFigures';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -17,17 +16,10 @@ function TopFoodRow({ food, headline }: { food: TopFood; headline: Headline }): 
     formatCount(food.entryCount, 'entry', 'entries'),
     formatShare(food.share),
   ];
+  const detail = details.filter(Boolean).join(' · ');
   return (
-    <View accessible style={amountRowStyles.row}>
-      <View style={amountRowStyles.text}>
-        <AppText weight="medium" numberOfLines={2}>
-          {food.name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      <CarbFigures counts={food} headline={headline} />
+    <View accessible>
+      <FoodSummaryView summary={{ name: food.name, detail, counts: food, headline }} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { asc, between, count, countDistinct, desc, gte, lt, type SQL } from 'drizzle-orm';
 
-import type { DateRange, LocalDate } from '@/domain/dates';
-import type { DiaryExcerpt } from '@/domain/daySummary';
+import { getTrailingRange, type DateRange, type LocalDate } from '@/domain/dates';
+import { summarizeDays, type DaySummary, type DiaryExcerpt } from '@/domain/daySummary';
+import { getTrends, type Trends } from '@/domain/trends';
 
 import { entries } from '../schema';
 import type { Database } from '../userStore';
@@ -12,6 +13,9 @@ import { getSettings } from './settings';
 
 /** A calendar month as `YYYY-MM`. As text, it sorts before each of its own dates. */
 export type LocalMonth = string;
+
+/** The number of months that each page adds to the Journal. */
+export const JOURNAL_PAGE_SIZE = 3;
 
 export interface EntryCounts {
   entryCount: number;
@@ -67,4 +71,15 @@ export function readExcerpt(db: Database, range: DateRange): DiaryExcerpt {
     goalRecords: listGoalRecords(db),
     headline: getSettings(db).headline,
   };
+}
+
+/** Returns the logged days of `month`, newest first. */
+export function readMonthDays(db: Database, month: LocalMonth): DaySummary[] {
+  // Dates compare as text, so day 31 is an upper bound for a month of any length.
+  return summarizeDays(readExcerpt(db, { from: `${month}-01`, to: `${month}-31` })).reverse();
+}
+
+export function readTrends(db: Database, today: LocalDate, dayCount: number): Trends {
+  const range = getTrailingRange(today, dayCount);
+  return getTrends(readExcerpt(db, range), range);
 }
