@@ -1,15 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/services/types';
+import { createDevSyncServices } from '@dev/sync/createDevSyncServices';
 
 import { browserCamera } from './browserCamera';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserExporter } from './browserExporter';
+import { browserSessionStore } from './browserSessionStore';
 import { getPreviewOptions } from './previewOptions';
 import { openWasmCatalog, openWasmConnection } from './wasmDatabases';
 
 /** Stand-ins for the native modules that a browser lacks. */
 export function createBrowserServices(): Services {
+  const { serverUrl, billingBehavior } = getPreviewOptions();
   return {
     openUserConnection: () => openWasmConnection(getPreviewOptions().diaryUrl),
     openCatalog: openWasmCatalog,
@@ -23,5 +26,12 @@ export function createBrowserServices(): Services {
     DateTimeDialog: BrowserDateTimeDialog,
     camera: browserCamera,
     exporter: browserExporter,
+    sync:
+      serverUrl === null
+        ? null
+        : {
+            ...createDevSyncServices({ host: location.hostname, serverUrl, billingBehavior }),
+            sessionStore: browserSessionStore,
+          },
   };
 }

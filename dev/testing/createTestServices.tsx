@@ -7,6 +7,8 @@ import type { DateTimeDialogProps } from '@/services/dialogs';
 import type { Services } from '@/services/types';
 import { openNodeCatalog } from '@dev/node/openNodeCatalog';
 import { openNodeConnection } from '@dev/node/openNodeStore';
+import { createFakeSyncServices } from '@dev/sync/createFakeSyncServices';
+import { FakeServer } from '@dev/sync/FakeServer';
 
 function TestDateTimeDialog({ value, onSelect }: DateTimeDialogProps): ReactNode {
   return <TextInput testID="date-time-dialog" value={value} onChangeText={onSelect} />;
@@ -34,6 +36,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       View: TestBarcodeView,
     },
     exporter: { sendCsv: jest.fn(async () => {}), sendPdf: jest.fn(async () => {}) },
+    sync: createFakeSyncServices(new FakeServer()),
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { useCatalogInfo } from '@/hooks/useCatalogInfo';
+import { useSyncLifecycle } from '@/hooks/useSync';
 import { useTodayUpdates } from '@/hooks/useToday';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -23,6 +24,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
 export default function RootLayout(): ReactNode {
   const { colors, colorScheme } = useTheme();
   useTodayUpdates();
+  useSyncLifecycle();
   // Starts opening the catalog, so that it is ready for the first search.
   useCatalogInfo();
 

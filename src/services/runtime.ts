@@ -1,6 +1,7 @@
 import type { Catalog } from '@/catalog/types';
 import migrations from '@/db/migrations/migrations';
 import { openUserStore, type UserStore } from '@/db/userStore';
+import { openSyncEngine, type SyncEngine } from '@/sync/engine';
 
 import type { Services } from './types';
 
@@ -8,6 +9,8 @@ import type { Services } from './types';
 export interface Runtime {
   services: Services;
   store: UserStore;
+  /** Null in a build without a server address. */
+  sync: SyncEngine | null;
   /** Resolves once the catalog is open. After a failure, the next call opens it again. */
   getCatalog(): Promise<Catalog>;
 }
@@ -17,6 +20,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const { getNow, createId } = services;
   const connection = await services.openUserConnection();
   const store = await openUserStore({ connection, migrations, getNow, createId });
+  const sync = services.sync && (await openSyncEngine(services.sync, store, connection));
 
   let catalog: Promise<Catalog> | undefined;
   function getCatalog(): Promise<Catalog> {
@@ -27,5 +31,5 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     return catalog;
   }
 
-  return { services, store, getCatalog };
+  return { services, store, sync, getCatalog };
 }

@@ -7,6 +7,7 @@ import type { Appearance } from '@/stores/deviceSettings';
 import type { BarcodeCamera } from './camera';
 import type { ConfirmRequest, DateTimeDialogProps } from './dialogs';
 import type { Exporter } from './exporter';
+import type { SyncServices } from './syncServices';
 
 /** Everything that the app needs from its device. Each entry point builds one of these. */
 export interface Services {
@@ -23,4 +24,6 @@ export interface Services {
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   camera: BarcodeCamera;
   exporter: Exporter;
+  /** Null in a build without a server address. The diary then works without sync. */
+  sync: SyncServices | null;
 }

@@ -9,7 +9,8 @@ import { DeviceDateTimeDialog } from './DeviceDateTimeDialog';
 import { deviceExporter } from './deviceExporter';
 import { openUserConnection } from './userConnection';
 
-export function createDeviceServices(): Services {
+/** `sync` is null in a build without a server address. */
+export function createDeviceServices(sync: Services['sync']): Services {
   return {
     openUserConnection,
     openCatalog: openBundledCatalog,
@@ -21,5 +22,6 @@ export function createDeviceServices(): Services {
     DateTimeDialog: DeviceDateTimeDialog,
     camera: deviceCamera,
     exporter: deviceExporter,
+    sync,
   };
 }

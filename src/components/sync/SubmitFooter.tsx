@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  isBusy: boolean;
+  isDisabled?: boolean;
+  variant?: 'danger';
+  error: string | null | undefined;
+}
+
+/** A screen's main action and its failure, which stays in view however the content is scrolled. */
+export function SubmitFooter({ error, ...buttonProps }: Props): ReactNode {
+  return (
+    <>
+      {!!error && <Notice tone="error">{error}</Notice>}
+      <Button {...buttonProps} />
+    </>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  createStagedBackup,
+  dropStagedBackup,
+  hasLocalContent,
+  replaceWithStagedBackup,
+  stageChanges,
+  summarizeStagedBackup,
+  type BackupSummary,
+} from '@/db/repositories/stagedBackup';
+import { getAccountLink, prepareMerge, saveAccountLink } from '@/db/repositories/syncQueue';
+
+import {
+  assertSessionActive,
+  type ActiveSession,
+  type RestoreMode,
+  type SyncContext,
+} from './state';
+import { yieldToUi } from './timing';
+
+interface StagedBackup {
+  summary: BackupSummary;
+  cursor: number;
+}
+
+/** A diary that is not linked to the session's account needs Merge or Replace before it syncs. */
+function isRestoreNeeded({ store, state }: SyncContext, session: ActiveSession): boolean {
+  return (
+    state.getState().isRestoreRequested || getAccountLink(store.db)?.accountId !== session.accountId
+  );
+}
+
+function releaseStagedBackup({ connection }: SyncContext): void {
+  try {
+    dropStagedBackup(connection);
+  } catch {
+    // The tables only occupy memory, and the next download drops them first.
+  }
+}
+
+/** Forgets the downloaded backup and any open question about it. */
+export function discardRestore(context: SyncContext): void {
+  if (context.state.getState().restore.step === 'idle') return;
+  releaseStagedBackup(context);
+  context.state.setState({ restore: { step: 'idle' } });
+}
+
+/** Stages every record of the account. Returns its cursor, or null when the user cancelled. */
+async function downloadBackup(
+  context: SyncContext,
+  session: ActiveSession,
+): Promise<number | null> {
+  const { api, connection, state } = context;
+  let cursor = 0;
+  let recordCount = 0;
+  state.setState({ restore: { step: 'downloading', recordCount } });
+  createStagedBackup(connection);
+
+  for (let hasMore = true; hasMore;) {
+    const page = await api.exportRecords(session, cursor);
+    assertSessionActive(session);
+    stageChanges(connection, page.changes);
+    ({ cursor, hasMore } = page);
+    recordCount += page.changes.length;
+    state.setState({ failure: null, restore: { step: 'downloading', recordCount } });
+
+    await yieldToUi();
+    assertSessionActive(session);
+    if (!isRestoreNeeded(context, session)) return null;
+  }
+  return cursor;
+}
+
+/** Returns the mode that loses nothing and needs no question, or null when the user must choose. */
+function selectAutomaticMode(context: SyncContext, summary: BackupSummary): RestoreMode | null {
+  if (!hasLocalContent(context.connection)) return summary.hasBackupRecords ? 'replace' : 'merge';
+  const isFirstUpload =
+    !summary.hasBackupRecords &&
+    getAccountLink(context.store.db) === undefined &&
+    !context.state.getState().isRestoreRequested;
+  return isFirstUpload ? 'merge' : null;
+}
+
+function applyBackup(
+  context: SyncContext,
+  { accountId }: ActiveSession,
+  { summary, cursor }: StagedBackup,
+  mode: RestoreMode,
+): void {
+  context.store.write((writer) => {
+    if (mode === 'merge') return prepareMerge(writer, accountId);
+    replaceWithStagedBackup(context.connection);
+    saveAccountLink(writer, { accountId, cursor });
+  }, 'sync');
+  releaseStagedBackup(context);
+  context.state.setState(({ isRestoreRequested }) => ({
+    isRestoreRequested: false,
+    restore: isRestoreRequested ? { step: 'done', summary, mode } : { step: 'idle' },
+  }));
+}
+
+/** If a restore is needed, downloads the backup and then applies it or asks Merge or Replace. */
+export async function advanceRestore(context: SyncContext, session: ActiveSession): Promise<void> {
+  const { state, connection } = context;
+  if (state.getState().restore.step !== 'idle' || !isRestoreNeeded(context, session)) return;
+  try {
+    const cursor = await downloadBackup(context, session);
+    assertSessionActive(session);
+    if (cursor === null) return discardRestore(context);
+
+    // No `await` follows, so the user cannot log an entry between this check and a Replace.
+    const backup = { summary: summarizeStagedBackup(connection), cursor };
+    const mode = selectAutomaticMode(context, backup.summary);
+    if (mode) applyBackup(context, session, backup, mode);
+    else state.setState({ restore: { step: 'choosing', ...backup } });
+  } catch (error) {
+    discardRestore(context);
+    throw error;
+  }
+}
+
+/** Applies the user's answer. On a failure it rejects, and the diary and the question remain. */
+export async function chooseRestoreMode(context: SyncContext, mode: RestoreMode): Promise<void> {
+  const { restore, session } = context.state.getState();
+  if (restore.step !== 'choosing' || session === null) return;
+  context.state.setState({ restore: { ...restore, step: 'applying' } });
+  await yieldToUi();
+  if (session.signal.aborted) return;
+  try {
+    applyBackup(context, session, restore, mode);
+  } catch (error) {
+    context.state.setState({ restore });
+    throw error;
+  }
+}
+
+/** Keeps the counts of an open question true while the user edits the diary. */
+export function refreshRestoreSummary({ state, connection }: SyncContext): void {
+  const { restore } = state.getState();
+  if (restore.step !== 'choosing') return;
+  state.setState({ restore: { ...restore, summary: summarizeStagedBackup(connection) } });
+}
+
+export function requestRestore(context: SyncContext): void {
+  if (context.state.getState().restore.step === 'done') discardRestore(context);
+  context.state.setState({ isRestoreRequested: true });
+}
+
+/** Ends "Restore from backup". A question that the sign-in requires stays open. */
+export function cancelRestore(context: SyncContext): void {
+  context.state.setState({ isRestoreRequested: false });
+  const { restore, session } = context.state.getState();
+  const isAnswerNeeded = session !== null && isRestoreNeeded(context, session);
+  if (restore.step === 'done' || (restore.step === 'choosing' && !isAnswerNeeded)) {
+    discardRestore(context);
+  }
+}
