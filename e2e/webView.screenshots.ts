@@ -9,8 +9,6 @@ const VIEWPORTS = [
 ];
 const PRINTED_STATES = ['journal', 'day'];
 
-test.use({ isMobile: false, hasTouch: false });
-
 for (const [name, openState] of Object.entries(WEB_VIEW_STATES)) {
   test(`web view: ${name}`, async ({ page, account, accountWithoutAddOn }) => {
     await openState({ page, account, accountWithoutAddOn });

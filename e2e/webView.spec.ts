@@ -12,7 +12,7 @@ import {
 
 const DAY_PATH = '/day/2027-01-10';
 
-test.use({ viewport: { width: 1280, height: 800 }, isMobile: false });
+test.use({ viewport: { width: 1280, height: 800 } });
 
 test.describe('account', () => {
   test('signing in leads to the page that was asked for', async ({ page, account }) => {

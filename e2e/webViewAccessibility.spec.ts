@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './webViewFixtures';
@@ -13,7 +13,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-test.use({ viewport: NARROW_VIEWPORT, isMobile: false, reducedMotion: 'reduce' });
+test.use({ viewport: NARROW_VIEWPORT, reducedMotion: 'reduce' });
 
 for (const [name, openState] of Object.entries(WEB_VIEW_STATES)) {
   test(`${name} is accessible at 320 px in both themes`, async ({

@@ -1,4 +1,7 @@
-/** Starts the app, the sync server and its worker. Quitting Expo stops all three. */
+/**
+ * Starts the app, the sync server and its worker. Quitting Expo stops all three.
+ * Arguments go to `expo start`.
+ */
 import { spawnSync } from 'node:child_process';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
@@ -9,7 +12,7 @@ import { REPOSITORY_DIRECTORY, SERVER_DIRECTORY } from './serverPaths';
 // `raw` hands the terminal to Expo, whose QR code and key commands need it.
 const APP_COMMAND: ConcurrentlyCommandInput = {
   name: 'app',
-  command: 'expo start dev',
+  command: 'expo start dev {@}',
   cwd: REPOSITORY_DIRECTORY,
   raw: true,
 };
@@ -41,6 +44,7 @@ if (!isServerReady) {
 const { commands, result } = concurrently(
   [APP_COMMAND, ...(isServerReady ? SERVER_COMMANDS : [])],
   {
+    additionalArguments: process.argv.slice(2),
     prefixColors: ['auto'],
     successCondition: 'command-app',
   },

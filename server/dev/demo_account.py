@@ -25,3 +25,4 @@ async def create_demo_account_if_missing(settings: ApiSettings) -> None:
         await db.flush()
         diary = build_demo_diary(last_day=datetime.now().astimezone().date())
         await push_changes(db, account, CHANGES_ADAPTER.validate_python(diary))
+        await db.commit()

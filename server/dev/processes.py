@@ -16,8 +16,9 @@ from dev.databases import SERVER_DIRECTORY
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
 
-# Suites sign up many accounts from one address.
 TEST_SETTINGS = {
+    "LOG_LEVEL": "warning",
+    # Suites sign up many accounts from one address.
     "BCRYPT_ROUNDS": "4",
     "RATE_LIMIT_PER_EMAIL": "1000000",
     "RATE_LIMIT_PER_IP": "1000000",

@@ -25,4 +25,9 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
 
 if __name__ == "__main__":
     dev_settings = DevSettings()
-    uvicorn.run(create_dev_app(dev_settings), host=dev_settings.host, port=dev_settings.port)
+    uvicorn.run(
+        create_dev_app(dev_settings),
+        host=dev_settings.host,
+        port=dev_settings.port,
+        log_level=dev_settings.log_level,
+    )

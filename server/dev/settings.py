@@ -13,3 +13,4 @@ class DevSettings(ApiSettings):
     https_only: bool = False
     host: str = "127.0.0.1"
     port: int = 8000
+    log_level: str = "info"

@@ -14,17 +14,13 @@ def round_half_up(value: float, decimals: int) -> float:
     return math.floor(remove_float_noise(value * factor) + 0.5) / factor
 
 
-def format_nutrient(grams: float | None) -> str:
+def format_nutrient(grams: float) -> str:
     """Format with one decimal and no unit: "25.1"."""
-    return UNKNOWN_VALUE if grams is None else f"{round_half_up(grams, 1):.1f}"
+    return f"{round_half_up(grams, 1):.1f}"
 
 
-def format_grams(grams: float | None) -> str:
-    return UNKNOWN_VALUE if grams is None else f"{format_nutrient(grams)} g"
-
-
-def format_calories(kcal: float | None) -> str:
-    return UNKNOWN_VALUE if kcal is None else f"{round_half_up(kcal, 0):.0f}"
+def format_grams(grams: float) -> str:
+    return f"{format_nutrient(grams)} g"
 
 
 def format_decimal(value: float, max_decimals: int = 2) -> str:

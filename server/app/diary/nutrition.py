@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal
 
-from app.diary.numbers import remove_float_noise
+from app.diary.numbers import UNKNOWN_VALUE, format_nutrient, remove_float_noise, round_half_up
 from app.sync.record_data import Headline, Portion
 
 OptionalNutrient = Literal["fiber", "kcal", "protein", "fat"]
@@ -18,14 +18,6 @@ class CarbCounts:
 
     def get_other_count(self, headline: Headline) -> float:
         return self.carbs if headline == "net" else self.net_carbs
-
-
-@dataclass(frozen=True)
-class NutrientTotal:
-    # None when no portion lists the nutrient.
-    value: float | None
-    # Some portions do not list the nutrient, so `value` is a lower bound.
-    is_partial: bool
 
 
 def get_net_carbs(
@@ -54,12 +46,17 @@ def sum_carb_counts(portions: Sequence[Portion]) -> CarbCounts:
     return CarbCounts(remove_float_noise(carbs), remove_float_noise(net_carbs))
 
 
-def sum_nutrient(portions: Sequence[Portion], nutrient: OptionalNutrient) -> NutrientTotal:
+def format_total(portions: Sequence[Portion], nutrient: OptionalNutrient) -> str:
+    """Format the sum of `nutrient`. A "+" marks a sum that lacks some portions' values."""
     known_values = [
         scale_to_portion(per100_value, portion)
         for portion in portions
         if (per100_value := getattr(portion.food_snapshot.per100, nutrient)) is not None
     ]
     if portions and not known_values:
-        return NutrientTotal(None, is_partial=False)
-    return NutrientTotal(sum(known_values), is_partial=len(known_values) < len(portions))
+        return UNKNOWN_VALUE
+    total = sum(known_values)
+    marker = "+" if len(known_values) < len(portions) else ""
+    if nutrient == "kcal":
+        return f"{round_half_up(total, 0):.0f}{marker}"
+    return f"{format_nutrient(total)}{marker} g"

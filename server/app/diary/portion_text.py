@@ -30,6 +30,7 @@ DECIMAL = re.compile(r"[0-9]+[.,]?[0-9]*|[.,][0-9]+")
 AMBIGUOUS_DECIMAL = re.compile(r"[1-9][0-9]{0,2},[0-9]{3}")
 MIXED_FRACTION = re.compile(r"(?:(?P<whole>[0-9]+)\s+)?(?P<fraction>[0-9]+/0*[1-9][0-9]*)")
 FRACTION_CHARACTER = re.compile(r"[¼-¾⅐-⅞]")
+FRACTION_SLASH = re.compile(r"\s*[/\N{FRACTION SLASH}]\s*")
 
 
 def format_amount(portion: Portion, units: UnitSystem) -> str:
@@ -78,7 +79,7 @@ def format_measure(metric_amount: float, dimension: Dimension, units: UnitSystem
 def parse_label_amount(text: str) -> float | None:
     """Parse "1.5", "1,5", "1 1/2" or "1½"; return None for anything else."""
     text = FRACTION_CHARACTER.sub(r" \g<0>", text)
-    text = unicodedata.normalize("NFKC", text).replace("\N{FRACTION SLASH}", "/").strip()
+    text = FRACTION_SLASH.sub("/", unicodedata.normalize("NFKC", text)).strip()
     if DECIMAL.fullmatch(text) and not AMBIGUOUS_DECIMAL.fullmatch(text):
         return float(text.replace(",", "."))
     if match := MIXED_FRACTION.fullmatch(text):

@@ -28,7 +28,7 @@ class Page:
 async def sync_changes(
     db: AsyncSession, account: Account, cursor: int, changes: list[Change]
 ) -> Page:
-    """Commit `changes`, then return the page after `cursor` and the winners over lost changes."""
+    """Store `changes` and return the page after `cursor` and the winners over lost changes."""
     if cursor > account.revision:
         raise CursorAheadError
 
@@ -38,11 +38,12 @@ async def sync_changes(
     next_cursor = page_changes[-1].revision if page_changes else cursor
     lost_keys -= {(change.kind, change.id) for change in page_changes}
     winners = await repository.list_changes_by_key(db, account.id, lost_keys)
+    await db.commit()
     return Page(page_changes + winners, next_cursor, has_more=next_cursor < account.revision)
 
 
 async def push_changes(db: AsyncSession, account: Account, changes: list[Change]) -> set[RecordKey]:
-    """Commit the winning changes, update `account.revision` and return the keys that lost."""
+    """Write the winning changes, update `account.revision` and return the keys that lost."""
     latest_changes = select_latest_changes(changes)
     await lock_account(db, account.id)
     revisions = await repository.upsert_changes(
@@ -51,7 +52,6 @@ async def push_changes(db: AsyncSession, account: Account, changes: list[Change]
     if revisions:
         account.revision = max(revisions.values())
         await notify_account(db, account.id)
-    await db.commit()
 
     # A change that lost to another one in its own batch needs its winner too.
     key_counts = Counter((change.kind, change.id) for change in changes)

@@ -37,7 +37,6 @@ environment = Environment(
 )
 environment.filters.update(
     amount=format_amount,
-    calories=numbers.format_calories,
     day_path=build_day_path,
     decimal=numbers.format_decimal,
     grams=numbers.format_grams,
@@ -46,7 +45,7 @@ environment.filters.update(
     time=format_time,
 )
 environment.globals.update(
-    sum_carb_counts=nutrition.sum_carb_counts, sum_nutrient=nutrition.sum_nutrient
+    sum_carb_counts=nutrition.sum_carb_counts, format_total=nutrition.format_total
 )
 templates = Jinja2Templates(env=environment)
 

@@ -19,6 +19,7 @@ from dev.sample_changes import build_portion, build_snapshot
         ("mass", "100 g", 100, 1.5, "metric", "150 g"),
         ("mass", "oz", 28.35, 2, "metric", "56.7 g"),
         ("mass", "1½ oz", 42, 1, "us", "1.5 oz"),
+        ("mass", "1 / 2 oz", 14, 1, "us", "0.5 oz"),
         ("mass", "ml", 1.04, 250, "metric", "250 ml"),
         ("mass", "1 egg", 50, 1, "metric", "1 egg · 50 g"),
         ("mass", "1/0 oz", 50, 1, "metric", "1/0 oz · 50 g"),

@@ -7,6 +7,7 @@ const ACCESS_ENDED_CLOSE_CODES = [4401, 4403];
 const statusElement = document.getElementById('live-status');
 let retryDelayMs = FIRST_RETRY_DELAY_MS;
 let pendingRefresh = Promise.resolve();
+let isSigningOut = false;
 
 function showStatus(isLive) {
   const text = isLive ? 'Updates when your phone syncs' : 'Reconnecting. This page may be behind.';
@@ -18,7 +19,8 @@ function showStatus(isLive) {
 async function refreshPage() {
   const response = await fetch(location.href, { headers: { Accept: 'text/html' } });
   if (response.redirected || response.status === 403) {
-    location.reload();
+    // A reload would cancel the navigation that Sign out has started.
+    if (!isSigningOut) location.reload();
     return;
   }
   if (!response.ok) throw new Error(`Refresh failed with status ${response.status}`);
@@ -58,4 +60,7 @@ function connectSocket() {
   });
 }
 
+document.querySelector('form.account').addEventListener('submit', () => {
+  isSigningOut = true;
+});
 connectSocket();

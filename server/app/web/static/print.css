@@ -18,7 +18,7 @@ body,
 main {
   display: block;
   min-height: 0;
-  padding: 0;
+  padding: 0 1px;
 }
 main > * {
   margin-bottom: 12px;

@@ -6,10 +6,9 @@
 {% set MEAL_ICONS = {"breakfast": "sunny", "lunch": "restaurant", "dinner": "moon", "snacks": "cafe"} %}
 
 {% macro stat(label, nutrient) %}
-{% set sum = sum_nutrient(total.entries, nutrient) %}
 <div>
   <dt>{{ label }}</dt>
-  <dd>{{ "≥ " if sum.is_partial }}{{ sum.value | calories if nutrient == "kcal" else sum.value | grams }}</dd>
+  <dd>{{ format_total(total.entries, nutrient) }}</dd>
 </div>
 {% endmacro %}
 
