@@ -1,4 +1,4 @@
-import { createSnapshot, type Food, type FoodSnapshot } from './food';
+import { restoreFood, type Food, type FoodSnapshot } from './food';
 import type { MeasureUnit } from './units';
 
 export type ServingUnit = MeasureUnit | 'piece';
@@ -17,14 +17,7 @@ export interface CustomFood extends CustomFoodData {
 }
 
 export function toFood(customFood: CustomFood): Food {
-  return {
-    ...createSnapshot({ ...customFood, restaurant: null }),
-    id: customFood.id,
-    source: 'custom',
-    category: customFood.isDrink ? 'drink' : 'other',
-    isDrink: customFood.isDrink,
-    detail: null,
-    origin: null,
-    hasUnlistedSugarAlcohols: false,
-  };
+  const { id, isDrink } = customFood;
+  const food = restoreFood(id, { ...customFood, restaurant: null });
+  return { ...food, source: 'custom', category: isDrink ? 'drink' : 'other', isDrink };
 }

@@ -101,3 +101,17 @@ export function createSnapshot(food: FoodSnapshot): FoodSnapshot {
 export function getVendorName(food: Pick<FoodSnapshot, 'brand' | 'restaurant'>): string | null {
   return food.restaurant ?? food.brand;
 }
+
+/** Builds a food from the `snapshot` of one that no longer exists. */
+export function restoreFood(id: string, snapshot: FoodSnapshot): Food {
+  return {
+    ...createSnapshot(snapshot),
+    id,
+    source: snapshot.restaurant ? 'restaurant' : snapshot.brand ? 'brand' : 'generic',
+    category: 'other',
+    isDrink: false,
+    detail: null,
+    origin: null,
+    hasUnlistedSugarAlcohols: false,
+  };
+}

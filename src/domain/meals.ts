@@ -10,6 +10,8 @@ export const MEAL_LABELS: Record<Meal, string> = {
   snacks: 'Snacks',
 };
 
+export const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
+
 /** Returns the meal that is usually eaten at `time`. */
 export function getDefaultMeal(time: LocalTime): Meal {
   if (time >= '04:00' && time < '11:00') return 'breakfast';

@@ -43,11 +43,14 @@ export function parseNumber(input: string): ParseResult {
   return { ok: true, value: Number(whole) + Number(numerator) / Number(denominator) };
 }
 
-/** Parses `input` like `parseNumber` and requires the value to lie within `range`, inclusive. */
-export function parseNumberInRange(input: string, range: NumberRange): ParseResult {
-  const result = parseNumber(input);
+/** Turns a `result` whose value lies outside `range`, which is inclusive, into a failure. */
+export function requireRange(result: ParseResult, range: NumberRange): ParseResult {
   if (result.ok && (result.value < range.min || result.value > range.max)) {
     return createFailure(`Enter a number from ${range.min} to ${range.max}.`);
   }
   return result;
+}
+
+export function parseNumberInRange(input: string, range: NumberRange): ParseResult {
+  return requireRange(parseNumber(input), range);
 }

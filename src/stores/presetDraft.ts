@@ -26,6 +26,7 @@ export function updatePresetDraft(changes: Partial<Pick<PresetDraft, 'name' | 'i
   usePresetDraft.setState({ ...changes, isDirty: true });
 }
 
+/** Appends copies, since the form tells items apart by identity and a food can be added twice. */
 export function appendPresetItems(items: FoodAmount[]): void {
-  updatePresetDraft({ items: [...usePresetDraft.getState().items, ...items] });
+  updatePresetDraft({ items: [...usePresetDraft.getState().items, ...items.map(toFoodAmount)] });
 }

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { TouchableRow } from '@/components/ui/Touchable';
+import { TitleButton } from '@/components/ui/TitleButton';
 import {
   formatDate,
   formatDateInYear,
@@ -35,19 +33,12 @@ export function DateSwitcher({ date, today }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <TouchableRow
-        accessibilityLabel={`${title}, ${subtitle}. Choose a date`}
+      <TitleButton
+        title={title}
+        subtitle={subtitle}
+        actionName="Choose a date"
         onPress={() => setIsPickerOpen(true)}
-        style={styles.title}
-      >
-        <AppText variant="title">{title}</AppText>
-        <View style={styles.subtitle}>
-          <AppText variant="caption" color="textSecondary" style={styles.subtitleText}>
-            {subtitle}
-          </AppText>
-          <Icon name="chevron-down" size={13} color="textSecondary" />
-        </View>
-      </TouchableRow>
+      />
       <View style={styles.buttons}>
         {date !== today && (
           <IconButton
@@ -83,8 +74,5 @@ export function DateSwitcher({ date, today }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  subtitleText: { flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
 });

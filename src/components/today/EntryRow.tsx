@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AmountRow, describeAmount } from '@/components/food/AmountRow';
+import { describeSummary, FoodSummaryView, summarizeAmount } from '@/components/food/FoodRow';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Entry } from '@/domain/diary';
@@ -36,6 +36,7 @@ export function EntryRow({ entry, settings }: Props): ReactNode {
   const { deleteEntry } = useEntryActions();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
+  const summary = summarizeAmount(entry, settings);
 
   function deleteOrCloseRow(): void {
     if (!deleteEntry(entry)) swipeable.current?.close();
@@ -56,7 +57,7 @@ export function EntryRow({ entry, settings }: Props): ReactNode {
     >
       <Pressable
         role="button"
-        accessibilityLabel={describeAmount(entry, settings)}
+        accessibilityLabel={describeSummary(summary)}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={(event) =>
           event.nativeEvent.actionName === 'delete' && deleteEntry(entry)
@@ -64,7 +65,7 @@ export function EntryRow({ entry, settings }: Props): ReactNode {
         onPress={openEditor}
         style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
       >
-        <AmountRow amount={entry} settings={settings} />
+        <FoodSummaryView summary={summary} />
       </Pressable>
     </Swipeable>
   );

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { openPresetForm } from '@/components/preset/navigation';
 import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Entry, MealSlot } from '@/domain/diary';
 import { MEAL_LABELS } from '@/domain/meals';
-import { startPresetDraft } from '@/stores/presetDraft';
 
 interface Props {
   slot: MealSlot;
@@ -25,8 +25,7 @@ export function MealMenu({ slot, entries }: Props): ReactNode {
 
   function saveAsPreset(): void {
     setIsOpen(false);
-    startPresetDraft({ id: undefined, name: '', items: entries });
-    router.navigate('/preset/edit');
+    openPresetForm({ items: entries });
   }
 
   return (

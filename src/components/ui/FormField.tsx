@@ -11,13 +11,15 @@ import { TextField, type TextFieldProps } from './TextField';
 interface Props<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Runs after the form has the new text. */
+  onValueChange?(): void;
 }
 
 /** A `TextField` bound to a react-hook-form field. A failed submit focuses the first invalid one. */
 export function FormField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactNode {
-  const { control, name, ...fieldProps } = props;
+  const { control, name, onValueChange, ...fieldProps } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -27,7 +29,10 @@ export function FormField<Values extends FieldValues, Output>(
       {...fieldProps}
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onValueChange?.();
+      }}
       onBlur={onBlur}
       error={error?.message}
     />

@@ -29,9 +29,13 @@ export function ScreenHeader({ title, navigation, trailing }: Props): ReactNode 
       {navigation === 'close' && (
         <IconButton icon="close" accessibilityLabel="Close" onPress={goBack} />
       )}
-      <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        {title !== '' && (
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
       {trailing && <View>{trailing}</View>}
     </View>
   );

@@ -1,0 +1,1 @@
+export { CookedDishForm as default } from '@/components/preset/CookedDishForm';

@@ -1,0 +1,1 @@
+export { PresetForm as default } from '@/components/preset/PresetForm';

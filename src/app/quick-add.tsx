@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { QuickAddForm } from '@/components/serving/QuickAddForm';
+
+export default function QuickAddRoute(): ReactNode {
+  return <QuickAddForm />;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { formatOtherCount } from '@/components/ui/CarbFigures';
+import type { FoodAmount } from '@/domain/diary';
+import { getGoalStatus } from '@/domain/goals';
+import { formatCount } from '@/domain/numbers';
+import { getHeadlineCount, getTotals } from '@/domain/nutrition';
+import { formatProgress } from '@/domain/totalsText';
+import { useSettings } from '@/hooks/useSettings';
+import { GOAL_COLORS } from '@/theme/goalColors';
+import { SPACING } from '@/theme/tokens';
+
+interface Props {
+  name: string;
+  amounts: FoodAmount[];
+  goalGrams: number;
+  onDone(): void;
+}
+
+/** The footer of Search: what the meal or preset holds so far, and Done. */
+export function RunningTotal({ name, amounts, goalGrams, onDone }: Props): ReactNode {
+  const { headline } = useSettings();
+  const totals = getTotals(amounts);
+  const totalGrams = getHeadlineCount(totals, headline);
+  const progress = formatProgress(totalGrams, goalGrams);
+  return (
+    <View style={styles.bar}>
+      <View
+        accessible
+        role="group"
+        aria-live="polite"
+        aria-label={`${name} so far: ${progress}`}
+        style={styles.total}
+      >
+        <AppText
+          variant="large"
+          color={GOAL_COLORS[getGoalStatus(totalGrams, goalGrams)].text}
+          isNumeric
+        >
+          {progress}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {`${name} · ${formatCount(amounts.length, 'food')} · ${formatOtherCount(totals, headline)}`}
+        </AppText>
+      </View>
+      <View style={styles.done}>
+        <Button label="Done" onPress={onDone} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  total: { flex: 1, marginLeft: SPACING.xs },
+  done: { minWidth: 104 },
+});

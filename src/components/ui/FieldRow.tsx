@@ -1,0 +1,20 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+/** Lays out text fields side by side, in equal columns. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (field) => (
+        <View style={styles.column}>{field}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1 },
+});
