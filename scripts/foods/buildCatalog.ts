@@ -11,6 +11,7 @@ import { rankFoods } from './rankFoods';
 import { wrapError } from './readTable';
 import { finalizeServings } from './servings';
 import type { Importer, SourceFood } from './sourceFood';
+import { includeBrand } from './text/productName';
 import { findRejectionReason } from './validateFood';
 import { createVendorProfiles } from './vendorProfiles';
 import { writeCatalog } from './writeCatalog';
@@ -86,6 +87,9 @@ export async function buildCatalog(options: BuildOptions): Promise<CatalogInfo> 
 
   log(`Ranking and indexing ${formatCount(foods.length, 'food')}`);
   const vendors = createVendorProfiles(foods);
+  for (const vendor of vendors) {
+    for (const food of vendor.foods) food.name = includeBrand(food.name, vendor.name);
+  }
   const info = { dbVersion: DB_VERSION, edition, sources };
   return writeCatalog(outputPath, { foods: rankFoods(foods, vendors), vendors, info, fingerprint });
 }

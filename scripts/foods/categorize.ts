@@ -32,7 +32,7 @@ const SOURCE_RULES = readCurationTable('sourceCategories.csv', [
   ),
 }));
 
-/** A dish's keyword outweighs an ingredient's wherever it stands: "pizza chicken ranch". */
+/** On a menu, a dish's keyword outweighs an ingredient's anywhere: "pizza chicken ranch". */
 const DISH_CATEGORIES: FoodCategory[] = [
   'pizza',
   'sandwich',
@@ -72,14 +72,18 @@ function listKeywordCategories(phrase: string): FoodCategory[] {
 }
 
 /** Returns the member of `candidates` that `name` indicates, or else the first member. */
-export function categorizeByName(name: string, candidates: readonly FoodCategory[]): FoodCategory {
+function categorizeByName(
+  name: string,
+  candidates: readonly FoodCategory[],
+  isMenuItem: boolean,
+): FoodCategory {
   const [fallback = 'other'] = candidates;
   if (candidates.length <= 1) return fallback;
   for (const phrase of name.split(/[,;(]| (?:with|without|w\/|in|on|for) /i)) {
     const matches = listKeywordCategories(phrase).filter((match) => candidates.includes(match));
     const [noun] = matches;
     if (!noun) continue;
-    const dish = matches.find((match) => DISH_CATEGORIES.includes(match));
+    const dish = isMenuItem && matches.find((match) => DISH_CATEGORIES.includes(match));
     return dish && INGREDIENT_CATEGORIES.includes(noun) ? dish : noun;
   }
   return fallback;
@@ -89,10 +93,11 @@ export function categorizeByName(name: string, candidates: readonly FoodCategory
 export function createCategorizer(
   dataset: DatasetPrefix,
 ): (sourceCategory: string, name: string) => FoodCategory {
+  const isMenu = dataset === 'menustat' || dataset === 'cfd';
   const listCandidates = memoize(
     (sourceCategory) =>
       SOURCE_RULES.find((rule) => rule.dataset === dataset && rule.pattern.test(sourceCategory))
         ?.categories ?? FOOD_CATEGORIES,
   );
-  return (sourceCategory, name) => categorizeByName(name, listCandidates(sourceCategory));
+  return (sourceCategory, name) => categorizeByName(name, listCandidates(sourceCategory), isMenu);
 }

@@ -57,10 +57,12 @@ export const EVERYDAY_DISHES = new Map(
   ]),
 );
 
-/** Serving labels are searchable, so that "large egg" and "slice of bread" match. */
+const PORTION_WORD = /\b(small|medium|large|extra|mini|slice|cup|glass|can|bottle|piece|shot)\b/g;
+
+/** Portion words are searchable, so that "large egg" and "slice of bread" match. */
 function addKeywords(food: SourceFood): SourceFood {
-  const labels = food.servings.map(({ label }) => label.replace(/\(.*|[^a-z ]/g, ''));
-  return { ...food, keywords: [food.detail, ...labels].join(', ') };
+  const portionWords = food.servings.flatMap(({ label }) => label.match(PORTION_WORD) ?? []);
+  return { ...food, keywords: [food.detail, ...portionWords].join(', ') };
 }
 
 /** Returns an SR28 food as the everyday table describes it, or unchanged when it is not listed. */

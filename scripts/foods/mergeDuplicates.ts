@@ -1,4 +1,3 @@
-import { groupBy } from './collections';
 import type { RejectRow, SourceFood } from './sourceFood';
 import { getVendorKey } from './vendorNames';
 
@@ -18,15 +17,20 @@ function getDuplicateKey({ vendor, name, basis, servings, nutrients }: SourceFoo
  * survives, so that a later duplicate does not change the id, and it takes all barcodes.
  */
 export function mergeDuplicates(foods: SourceFood[], rejectRow: RejectRow): SourceFood[] {
-  const sortedFoods = [...foods].sort((first, second) => first.sourceId - second.sourceId);
-  const groups = groupBy(sortedFoods, (food) => (food.vendor ? getDuplicateKey(food) : food));
-  return [...groups.values()].flatMap(([survivor, ...duplicates]) => {
-    if (!survivor) return [];
-    for (const duplicate of duplicates) {
+  const survivors = new Map<string, SourceFood>();
+  return [...foods]
+    .sort((first, second) => first.sourceId - second.sourceId)
+    .filter((food) => {
+      if (!food.vendor) return true;
+      const key = getDuplicateKey(food);
+      const survivor = survivors.get(key);
+      if (!survivor) {
+        survivors.set(key, food);
+        return true;
+      }
       rejectRow('merged duplicate');
-      survivor.barcodes?.push(...(duplicate.barcodes ?? []));
-      survivor.hasUnlistedSugarAlcohols ||= duplicate.hasUnlistedSugarAlcohols;
-    }
-    return [survivor];
-  });
+      survivor.barcodes?.push(...(food.barcodes ?? []));
+      survivor.hasUnlistedSugarAlcohols ||= food.hasUnlistedSugarAlcohols;
+      return false;
+    });
 }

@@ -61,9 +61,8 @@ function givesDensity({ label, grams }: Serving, food: SourceFood): boolean {
 
 /** Returns the servings of `food` with unique labels, and with `isVolume` set for a liquid. */
 export function finalizeServings(food: SourceFood): Serving[] {
-  const hasDensity = food.basis === 'mass' && isLiquid(food);
-  return keepFirstByKey(food.servings, ({ label }) => label).map((serving) => ({
-    ...serving,
-    isVolume: hasDensity && givesDensity(serving, food),
-  }));
+  const servings =
+    food.servings.length > 1 ? keepFirstByKey(food.servings, ({ label }) => label) : food.servings;
+  if (food.basis !== 'mass' || !isLiquid(food)) return servings;
+  return servings.map((serving) => ({ ...serving, isVolume: givesDensity(serving, food) }));
 }

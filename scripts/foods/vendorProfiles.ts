@@ -12,6 +12,7 @@ export interface VendorProfile extends Vendor {
   keys: string[];
   /** The starting `prior` of its foods. */
   prior: number;
+  isWellKnown: boolean;
   signatureItems: string[];
   foods: SourceFood[];
 }
@@ -49,7 +50,16 @@ function createProfile(source: Vendor['source'], foods: SourceFood[]): VendorPro
     .flatMap((key) => [key, key.replace(/s$/, '')]);
   const minorPrior = source === 'restaurant' ? 16 : 10 + 3.5 * Math.log10(foods.length);
   const prior = wellKnown ? 30 + 8 * wellKnown.popularity : minorPrior;
-  return { source, name, aliases, keys: [...new Set(keys)], prior, signatureItems, foods };
+  return {
+    source,
+    name,
+    aliases,
+    keys: [...new Set(keys)],
+    prior,
+    isWellKnown: wellKnown !== undefined,
+    signatureItems,
+    foods,
+  };
 }
 
 /** Counts how often each of `keys` occurs as a phrase in the name of another vendor's food. */
@@ -71,6 +81,12 @@ function countOccurrences(foods: SourceFood[], keys: Set<string>): Map<string, n
   return counts;
 }
 
+/** Lists what a user types on the way to a plain food's word. "ch" must not go to C&H. */
+function listGenericPrefixes(foods: SourceFood[]): Set<string> {
+  const words = new Set(foods.flatMap(({ name, vendor }) => (vendor ? [] : splitWords(name))));
+  return new Set([...words].flatMap((word) => [...word].map((_, length) => word.slice(0, length))));
+}
+
 /** Returns the vendors of `foods`, best known first. */
 export function createVendorProfiles(foods: SourceFood[]): VendorProfile[] {
   const profiles = (['restaurant', 'brand'] as const).flatMap((source) => {
@@ -80,10 +96,11 @@ export function createVendorProfiles(foods: SourceFood[]): VendorProfile[] {
   });
 
   const occurrences = countOccurrences(foods, new Set(profiles.flatMap(({ keys }) => keys)));
+  const genericPrefixes = listGenericPrefixes(foods);
   for (const profile of profiles) {
     const curatedKeys = findWellKnownVendor(profile.source, getVendorKey(profile.name))?.keys ?? [];
     const isDistinctive = (key: string): boolean =>
-      key.length > 1 &&
+      !genericPrefixes.has(key) &&
       profile.foods.length >= (occurrences.get(key) ?? 0) * MIN_FOODS_PER_OCCURRENCE;
     profile.keys = profile.keys.filter((key) => curatedKeys.includes(key) || isDistinctive(key));
   }

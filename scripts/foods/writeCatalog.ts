@@ -6,6 +6,7 @@ import Database from 'libsql';
 import {
   ALIAS_SEPARATOR,
   BASES,
+  EVERYDAY_TOKEN,
   FILTER_TOKENS,
   FOOD_FLAGS,
   KNOWN_WORD_WEIGHT,
@@ -65,6 +66,7 @@ type Cell = string | number | null;
 
 const INSERT_BATCH_SIZE = 2000;
 const EVERYDAY_WORD_WEIGHT = 1000;
+const WELL_KNOWN_WORD_WEIGHT = 4;
 
 /** Inserts `items` in JSON batches, which is several times faster than libsql's per-row binding. */
 function insertRows<Item>(
@@ -73,14 +75,14 @@ function insertRows<Item>(
   items: Item[],
   createRow: (item: Item, rowId: number) => Cell[],
 ): void {
+  let statement: Database.Statement | undefined;
   for (let start = 0; start < items.length; start += INSERT_BATCH_SIZE) {
     const rows = items
       .slice(start, start + INSERT_BATCH_SIZE)
       .map((item, index) => createRow(item, start + index + 1));
     const cells = rows[0]?.map((_, index) => `value ->> ${index}`).join(', ');
-    database
-      .prepare(`INSERT INTO ${table} SELECT ${cells} FROM json_each(?)`)
-      .run([JSON.stringify(rows)]);
+    statement ??= database.prepare(`INSERT INTO ${table} SELECT ${cells} FROM json_each(?)`);
+    statement.run([JSON.stringify(rows)]);
   }
 }
 
@@ -96,6 +98,7 @@ function getSearchableText({ food, vendor }: RankedFood): string {
 function listIndexTokens(rankedFood: RankedFood): string[] {
   const { food, vendor } = rankedFood;
   const tokens = createSearchTokens(getSearchableText(rankedFood));
+  if (food.everydayIndex !== undefined) tokens.push(EVERYDAY_TOKEN);
   if (isDrink(food)) tokens.push(FILTER_TOKENS.drinks);
   if (vendor) tokens.push(...vendor.keys.map(createVendorToken));
   if (vendor?.source === 'brand') tokens.push(FILTER_TOKENS.brands);
@@ -107,7 +110,7 @@ function listIndexTokens(rankedFood: RankedFood): string[] {
 
 /** USDA's spelling is trusted over a label's, and an everyday food is the likeliest target. */
 function getWordWeight({ food, vendor }: RankedFood): number {
-  if (vendor) return 1;
+  if (vendor) return vendor.isWellKnown ? WELL_KNOWN_WORD_WEIGHT : 1;
   return food.everydayIndex === undefined ? KNOWN_WORD_WEIGHT : EVERYDAY_WORD_WEIGHT;
 }
 
@@ -136,10 +139,12 @@ function encodeServings({ food }: RankedFood): string {
 
 function insertFoods(database: Database.Database, { foods, vendors }: CatalogContent): void {
   const vendorIds = new Map(vendors.map((vendor, index) => [vendor, index + 1]));
-  const servingLists = [...new Set(foods.map(encodeServings))];
-  const servingListIds = new Map(servingLists.map((servings, index) => [servings, index + 1]));
+  const servingListIds = new Map<string, number>();
+  const getServingListId = (servings: string): number => {
+    if (!servingListIds.has(servings)) servingListIds.set(servings, servingListIds.size + 1);
+    return servingListIds.get(servings) ?? 0;
+  };
 
-  insertRows(database, 'serving_lists', servingLists, (servings, id) => [id, servings]);
   insertRows(database, 'foods', foods, (rankedFood, rank) => {
     const { food, vendor, prior } = rankedFood;
     const { carbs, fiber, sugarAlcohol, kcal, protein, fat } = food.nutrients;
@@ -156,12 +161,13 @@ function insertFoods(database: Database.Database, { foods, vendors }: CatalogCon
       (isDrink(food) ? FOOD_FLAGS.isDrink : 0) |
         (food.hasUnlistedSugarAlcohols ? FOOD_FLAGS.hasUnlistedSugarAlcohols : 0) |
         (food.isPerServing ? FOOD_FLAGS.isPerServing : 0),
-      servingListIds.get(encodeServings(rankedFood)) ?? null,
+      getServingListId(encodeServings(rankedFood)),
       ...[carbs, fiber, sugarAlcohol, kcal, protein, fat].map((amount) =>
         amount === null ? null : Math.round(amount * NUTRIENT_SCALE),
       ),
     ];
   });
+  insertRows(database, 'serving_lists', [...servingListIds], ([servings, id]) => [id, servings]);
 }
 
 function insertContent(database: Database.Database, content: CatalogContent): CatalogInfo {

@@ -41,7 +41,8 @@ function weighEdit(word: string, edit: string, weights: Map<string, number>): nu
   const parts = edit.split(' ');
   const weight = Math.min(...parts.map((part) => weights.get(part) ?? 0));
   if (weight === 0 || stemWord(edit) === stemWord(word)) return 0;
-  return parts.length > 1 || edit[0] !== word[0] ? weight / 10 : weight;
+  if (parts.length > 1) return weight / 50;
+  return edit[0] === word[0] ? weight : weight / 10;
 }
 
 async function listCorrections(

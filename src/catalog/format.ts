@@ -38,6 +38,7 @@ export const KNOWN_WORD_WEIGHT = 25;
 
 /** Index tokens that no query word can produce, because words never contain "_". */
 export const FILTER_TOKENS = { brands: '_b', drinks: '_d', restaurants: '_r' } as const;
+export const EVERYDAY_TOKEN = '_e';
 
 /** Returns the spelling-independent key of a vendor name: "benjerrys" for "Ben & Jerry's". */
 export function createVendorKey(words: string[]): string {

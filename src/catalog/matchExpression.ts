@@ -1,7 +1,12 @@
 /** Builds FTS5 MATCH expressions. Words hold no quotes, so a quoted word is always plain text. */
 import { splitWords, stemWord, type QueryTerm } from '@/domain/searchText';
 
-import { FILTER_TOKENS, MAX_INDEXED_PREFIX_LENGTH, createChainToken } from './format';
+import {
+  EVERYDAY_TOKEN,
+  FILTER_TOKENS,
+  MAX_INDEXED_PREFIX_LENGTH,
+  createChainToken,
+} from './format';
 import type { FoodSearchRequest } from './types';
 import type { VocabularyMatches } from './vocabulary';
 
@@ -11,12 +16,13 @@ export function joinTokens(tokens: Iterable<string>, operator: 'AND' | 'OR'): st
 
 function createTermExpression(term: QueryTerm, { completions }: VocabularyMatches): string {
   const completedWords = completions.get(term.word)?.words ?? [];
-  const wordExpression =
-    term.word.length <= MAX_INDEXED_PREFIX_LENGTH
-      ? `"${term.word}"*`
-      : joinTokens(new Set([term.stem, ...completedWords.map(stemWord)]), 'OR');
-  const synonymExpressions = term.synonyms.map((stems) => joinTokens(stems, 'AND'));
-  return `(${[wordExpression, ...synonymExpressions].join(' OR ')})`;
+  const alternatives = [
+    joinTokens(new Set([term.stem, ...completedWords.map(stemWord)]), 'OR'),
+    ...(term.word.length <= MAX_INDEXED_PREFIX_LENGTH ? [`"${term.word}"*`] : []),
+    ...term.synonyms.map((stems) => joinTokens(stems, 'AND')),
+    ...(term.isOptional ? [`"${EVERYDAY_TOKEN}"`] : []),
+  ];
+  return `(${alternatives.join(' OR ')})`;
 }
 
 /** Matches the foods that have all `terms` and pass the request's filters. Empty matches all. */

@@ -39,6 +39,7 @@ const WEIGHTS = {
   vendorTerm: -9,
   /** The term matches only a keyword that is not displayed. */
   hiddenTerm: -24,
+  omittedOptionalTerm: -12,
   /** These apply once for each better candidate with the same ... */
   sameVendorAndName: -24,
   sameVendorAndProduct: -2,
@@ -91,6 +92,8 @@ function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): 
       hasPrefixMatch = true;
       score +=
         term === terms[terms.length - 1] ? WEIGHTS.lastTermPrefix : WEIGHTS.earlierTermPrefix;
+    } else if (term.isOptional) {
+      score += WEIGHTS.omittedOptionalTerm;
     } else if (!candidate.isVendorNamed) {
       const matchesVendor = findWholeMatch(term, vendorStems) ?? findPrefixMatch(term, vendorStems);
       score += matchesVendor ? WEIGHTS.vendorTerm : WEIGHTS.hiddenTerm;

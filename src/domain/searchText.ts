@@ -8,11 +8,16 @@ export interface QueryTerm {
   stem: string;
   /** Other wordings. Each matches when all of its stems are tokens. */
   synonyms: string[][];
+  /** A leading amount or filler, as in "2 large eggs". Everyday foods match without it. */
+  isOptional: boolean;
 }
 
 const MAX_QUERY_LENGTH = 120;
 const MAX_QUERY_WORD_COUNT = 12;
 const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'w', 'with']);
+
+const OPTIONAL_WORD =
+  /^(\d+|one|two|three|g|oz|ml|tbsp|tsp|(gram|cup|slice|piece|bowl|can|bottle|serving)s?|glass|small|medium|large|fresh|plain|organic|homemade|regular|sliced|chopped|diced|shredded)$/;
 
 const PLAIN_TEXT = /^[a-z ,-]*$/;
 const WORD = /[a-z\u00df-\u1fff\u2c00-\ud7ff][a-z0-9\u00df-\u1fff\u2c00-\ud7ff]*|\d+%?/g;
@@ -60,7 +65,7 @@ export function splitWords(text: string): string[] {
 
 /** Returns the form that a word's singular and plural share: "berri" for "berry" and "berries". */
 export function stemWord(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 2) return word;
   const singular = word.endsWith('s') && !/[su]s$/.test(word) ? word.slice(0, -1) : word;
   if (singular.length <= 3) return singular;
   if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
@@ -121,9 +126,16 @@ export function splitQueryWords(query: string): string[] {
 /** Returns the terms that a food must match. Stop words count only when there is no other word. */
 export function createQueryTerms(words: string[]): QueryTerm[] {
   const contentWords = words.filter((word) => !isStopWord(word));
-  return [...new Set(contentWords.length > 0 ? contentWords : words)].map((word) => {
+  const termWords = [...new Set(contentWords.length > 0 ? contentWords : words)];
+  const firstRequiredIndex = termWords.findIndex((word) => !OPTIONAL_WORD.test(word));
+  return termWords.map((word, index) => {
     const stem = stemWord(word);
-    return { word, stem, synonyms: SYNONYMS_BY_STEM.get(stem) ?? [] };
+    return {
+      word,
+      stem,
+      synonyms: SYNONYMS_BY_STEM.get(stem) ?? [],
+      isOptional: index < firstRequiredIndex,
+    };
   });
 }
 

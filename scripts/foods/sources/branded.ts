@@ -53,6 +53,11 @@ const PER_SERVING_IDS = { first: 2755409, last: 2757919 };
 const SUGAR_ALCOHOL =
   /\b(erythritol|maltitol|sorbitol|xylitol|mannitol|lactitol|isomalt|allulose|polyglycitol|hydrogenated starch hydrolysates?)\b/i;
 const ALCOHOL = /(?<!sugar )\balcohol\b|\b(wine|vodka|rum|tequila|whiske?y|beer)\b(?! vinegar)/i;
+const SWEETENER = /\b(sucralose|aspartame|acesulfame|saccharin|stevia|steviol|monk fruit)\b/i;
+const DIET_NAME =
+  /\b(diet|zero|light|lite|sugar.?free|(no|low|less|reduced) (added )?(sugar|cal|carb)\w*|calorie.free|lo.carb)\b/i;
+const MAX_DIET_DRINK_CARBS = 3;
+const MIN_READY_DRINK_SIZE = 100;
 /** A serving for toddlers, or one whose values include added milk. */
 const ATYPICAL_SERVING = /\b(age|children|years)\b|with .*milk/;
 
@@ -68,6 +73,7 @@ interface Product {
   servingLabel: string | null;
   namesSugarAlcohol: boolean;
   namesAlcohol: boolean;
+  namesSweetener: boolean;
   rejectionReason: string | null;
 }
 
@@ -100,6 +106,7 @@ function createProduct(
     servingLabel: getServingLabel(row.household_serving_fulltext),
     namesSugarAlcohol: SUGAR_ALCOHOL.test(row.ingredients),
     namesAlcohol: ALCOHOL.test(row.ingredients),
+    namesSweetener: SWEETENER.test(row.ingredients),
     rejectionReason: failedCheck?.[0] ?? null,
   };
 }
@@ -184,15 +191,30 @@ function createFood(
   };
 }
 
+/** Many diet drinks are described like their regular version: Monster "Energy drink", 2 g of carbs. */
+function markDietDrink(food: SourceFood): void {
+  const isUnmarkedDietDrink =
+    food.category === 'drink' &&
+    (food.servings[0]?.grams ?? 0) >= MIN_READY_DRINK_SIZE &&
+    (food.nutrients.carbs ?? Infinity) <= MAX_DIET_DRINK_CARBS &&
+    !DIET_NAME.test(`${food.vendor?.name} ${food.name}`);
+  if (!isUnmarkedDietDrink) return;
+  food.name += ' (low sugar)';
+  food.keywords = 'diet zero';
+  food.priorAdjustment = (food.priorAdjustment ?? 0) - 4;
+}
+
 async function importFoods(dataDirectory: string, rejectRow: RejectRow): Promise<SourceFood[]> {
   const zipPath = path.join(dataDirectory, SOURCE_FILES.branded.fileName);
   const products = await readCurrentProducts(zipPath, rejectRow);
 
   const foods = new Map<number, SourceFood>();
+  const sweetenedIds = new Set<number>();
   for await (const row of readEntryRows(zipPath, 'food.csv', ['fdc_id', 'description'])) {
     const product = products.get(Number(row.fdc_id));
     if (!product) continue;
     products.delete(product.sourceId);
+    if (product.namesSweetener) sweetenedIds.add(product.sourceId);
     const brand = chooseBrand(product, row.description);
     if (!brand) rejectRow('no brand');
     else if (!product.basis) rejectRow('unknown serving unit');
@@ -211,6 +233,7 @@ async function importFoods(dataDirectory: string, rejectRow: RejectRow): Promise
     food.nutrients[nutrient] = parseAmount(row.amount);
     if (food.nutrients.sugarAlcohol !== null) food.hasUnlistedSugarAlcohols = false;
   }
+  for (const food of foods.values()) if (sweetenedIds.has(food.sourceId)) markDietDrink(food);
   return [...foods.values()];
 }
 

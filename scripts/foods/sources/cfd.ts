@@ -2,9 +2,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
-import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/food';
-
-import { categorizeByName } from '../categorize';
+import { createCategorizer } from '../categorize';
 import { groupBy } from '../collections';
 import { parseAmount, parseSourceId, readCsvRows, readCurationTable, type Row } from '../readTable';
 import { createCountServing } from '../servings';
@@ -29,7 +27,7 @@ const COLUMNS = [
 
 const MIN_CHAIN_ITEM_COUNT = 20;
 const PIZZA_PORTION = /\b(slices?|whole(?! (wheat|grain|milk)))\b/i;
-const CATEGORIES: FoodCategory[] = ['meal', ...FOOD_CATEGORIES];
+const categorize = createCategorizer('cfd');
 
 const CHAINS = new Map(
   readCurationTable('cfdChains.csv', ['slug', 'name', 'is_pizza_chain', 'exclusion_reason']).map(
@@ -62,7 +60,7 @@ function createFood(row: Row<(typeof COLUMNS)[number]>, chainName: string): Sour
     sourceId: parseSourceId(row['']),
     name,
     vendor: { source: 'restaurant', name: chainName },
-    category: categorizeByName(name, CATEGORIES),
+    category: categorize(chainName, name),
     basis: 'count',
     servings: [createCountServing(GENERIC_SERVING_LABEL)],
     nutrients: {

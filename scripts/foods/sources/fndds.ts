@@ -40,6 +40,13 @@ const INFANT_CATEGORY = /^9[0-6]/;
 const SPECIALIST_NAME = /as ingredient|for use (on|with)|school/i;
 const EXCLUSION_NOTE = /\b(exclud\w+|other than|not|without|no)\b[^;]*/gi;
 
+/** Turns "1 fl oz" into "8 fl oz" where that is the typical amount. Other portions stay. */
+function scaleMeasure(serving: Serving, typicalGrams: number): Serving {
+  const count = Math.round(typicalGrams / serving.grams);
+  if (count < 2 || !/^1 (fl oz|oz|tbsp)\b/.test(serving.label)) return serving;
+  return createServing(`${count}${serving.label.slice(1)}`, serving.grams * count);
+}
+
 /** Returns the portions, the one nearest to the survey's typical amount first. */
 function createServings(rows: Row<(typeof PORTION_COLUMNS)[number]>[]): Serving[] {
   const portions = rows.map((row) => ({
@@ -56,8 +63,8 @@ function createServings(rows: Row<(typeof PORTION_COLUMNS)[number]>[]): Serving[
   const getDistance = ({ label, grams }: Serving): number =>
     Math.abs(Math.log(grams / typicalGrams)) +
     (/yields|cubic inch|not eaten|calorie|personal size|single serving$/.test(label) ? 2 : 0);
-  const nearest = [...servings].sort((first, second) => getDistance(first) - getDistance(second));
-  return [...new Set([...nearest.slice(0, 1), ...servings])];
+  const [nearest] = [...servings].sort((first, second) => getDistance(first) - getDistance(second));
+  return nearest ? [...new Set([scaleMeasure(nearest, typicalGrams), ...servings])] : [];
 }
 
 /** Moves a chain out of a name such as "Big Mac (McDonalds)". */
@@ -72,14 +79,16 @@ function parseDescription(description: string): Pick<SourceFood, 'name' | 'vendo
   return chain ? { name: item, vendor: chain } : { name, vendor: null };
 }
 
-/** Names the starch that a description leaves out although users expect it. */
-function findOmission(description: string, descriptions: Set<string>): string | undefined {
+/** Says what the name alone would hide. */
+function createDetail(description: string, descriptions: Set<string>): string | undefined {
   if (/^Hot dog(,|$)/.test(description)) return 'Without bun';
   // That "Burrito bowl, chicken" has no rice shows only in "Burrito bowl, chicken, with rice".
   const hasRiceVariant = [', with rice', ' and rice'].some((ending) =>
     descriptions.has(description + ending),
   );
-  return hasRiceVariant ? 'Without rice' : undefined;
+  if (hasRiceVariant) return 'Without rice';
+  // "Fish, cod, NFS" has carbs because it stands for breaded cod too.
+  return description.search(UNSPECIFIED) >= 0 ? 'Unspecified type or preparation' : undefined;
 }
 
 function getPriorAdjustment(description: string, categoryNumber: string): number {
@@ -116,7 +125,7 @@ async function importFoods(dataDirectory: string): Promise<SourceFood[]> {
       dataset: 'fndds',
       sourceId: parseSourceId(getCode(row)),
       ...naming,
-      detail: findOmission(description, descriptions),
+      detail: createDetail(description, descriptions),
       category: categorize(categoryNumber, description),
       basis: 'mass',
       servings: createServings(portionRows.get(getCode(row)) ?? []),

@@ -86,13 +86,19 @@ function createItem(row: Row<(typeof COLUMNS)[number]>, chainName: string): Menu
     ? tidyText(description.slice(itemName.length))
     : '';
   const name = createItemName(itemName, qualifier, row.food_category, chainName);
+  const portion = parsePortion(row);
+  // "Shrimp" means little without its menu section, "Fajitas".
+  const needsSection = name.split(' ').length <= 2 && row.food_category !== 'Beverages';
+  const section =
+    needsSection && qualifier.length <= MAX_QUALIFIER_LENGTH ? toSentenceCase(qualifier) : '';
   const food: SourceFood = {
     dataset: 'menustat',
     sourceId: parseSourceId(row.menu_item_id),
     name,
     vendor: { source: 'restaurant', name: chainName },
     category: categorize(row.food_category, `${name}, ${qualifier}`),
-    ...parsePortion(row),
+    ...portion,
+    detail: portion.detail ?? (section || undefined),
     isPerServing: true,
     nutrients: {
       carbs: parseAmount(row.carbohydrates),
@@ -104,7 +110,7 @@ function createItem(row: Row<(typeof COLUMNS)[number]>, chainName: string): Menu
       fat: parseAmount(row.total_fat),
     },
     mayContainAlcohol: row.food_category === 'Beverages',
-    keywords: CATEGORY_KEYWORDS[row.food_category],
+    keywords: `${CATEGORY_KEYWORDS[row.food_category] ?? ''}, ${section}`,
     priorAdjustment: PRIOR_ADJUSTMENTS[row.food_category],
   };
   return { food, qualifier };

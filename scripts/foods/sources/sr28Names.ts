@@ -19,6 +19,7 @@ function createPlainName(description: string): string {
   const name = description
     .replace(HEADING, '')
     .replace(READY_TO_EAT_CEREAL, 'Cereal, ')
+    .replace(/^carbonated( beverage)?, /i, 'Soda, ')
     .replace(/^babyfood\b/i, 'Baby food')
     .replace(/^fast foods?, (?:pizza chain, )?(.*)$/i, '$1, fast food')
     .replace(/^restaurant, ([^,]+), (.*)$/i, '$2, $1 restaurant')
@@ -46,7 +47,7 @@ export function parseSr28Description(
 ): Pick<SourceFood, 'name' | 'vendor'> {
   const description = tidyText(publishedDescription.replace(COMMODITY_NOTE, ''));
   const text = description.replace(HEADING, '').replace(PARENT_COMPANY, '');
-  const chain = CAPITALIZED_PHRASE.test(text) ? findLeadingVendor('restaurant', text) : undefined;
+  const chain = /^\S*[A-Z][A-Z.]/.test(text) ? findLeadingVendor('restaurant', text) : undefined;
   if (chain) return { vendor: chain.vendor, name: toSentenceCase(tidyText(chain.rest)) };
 
   const brand = findBrand(text);

@@ -64,7 +64,7 @@ export function createProductName(description: string, brandKeys: string[]): str
 }
 
 const VAGUE_NAME =
-  /^(bars?|bites|candy|candies|cereal|chips|classic|cookies|crackers|drink|beverage|minis?|original|regular|snacks?|soda|thins|fun size|king size)$/i;
+  /^(bars?|bites|candy|candies|(breakfast )?cereal|chips|classic|cookies|crackers|drink|beverage|minis?|original|regular|snacks?|soda|thins|fun size|king size)$/i;
 
 /** Puts `brand` before a name that says too little ("Bars"), and gives a leading brand its casing. */
 export function includeBrand(name: string, brand: string): string {

@@ -33,7 +33,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bpkg\b\.?/g, 'package'],
   [/^(per|about|approx\w*\.?|abt\.?) |\|.*$|\b(about|per serving|per container)$/g, ''],
   [/^1 serving,? \(? ?(?=[\d.])(?![\d.]+ (g|ml)\b)|, (1 )?serving$/g, ''],
-  [/, ?\(/g, ' ('],
+  [/, ?(?=\(|or )/g, ' '],
+  [/^[\d.]+ pt\b.*/, ''],
   [/^one\b/, '1'],
   [/^two\b/, '2'],
 ];
@@ -72,6 +73,7 @@ export function createServingLabel(text: string): string | null {
       .replace(/[ /,]+\)/g, ')'),
   )
     .replace(/\.$/, '')
+    .replace(/^cup\b/, amount.ok && amount.value > 1 ? 'cups' : 'cup')
     .replace(/^(?:th|rd)\b ?/, '')
     .replace(/(\S)\(/g, '$1 (');
   if (!amount.ok || amount.value <= 0 || !/^["\d(]*.*[a-z]{2}/.test(unit) || unit.startsWith('('))
