@@ -22,6 +22,11 @@ interface SocketHandlers {
   onclose?: ((event: { code: number }) => void) | null;
 }
 
+/** Socket events are asynchronous. A promise keeps them independent of Jest's fake timers. */
+function deliverEvent(dispatch: () => void): void {
+  void Promise.resolve().then(dispatch);
+}
+
 /** Resolves after `delayMs`, or rejects when the request is cancelled. */
 function waitForDelay(delayMs: number, { signal }: InternalAxiosRequestConfig): Promise<void> {
   if (delayMs === 0) return Promise.resolve();
@@ -95,14 +100,14 @@ export class FakeNetwork implements Transport {
 
     const closeSocket = (code: number): void => {
       unsubscribe?.();
-      if (this.socketClosers.delete(closeSocket)) queueMicrotask(() => socket.onclose?.({ code }));
+      if (this.socketClosers.delete(closeSocket)) deliverEvent(() => socket.onclose?.({ code }));
     };
     const sendCursor = (token: string): void => {
       try {
         const cursor = this.server.getLiveCursor(token);
         if (cursor === sentCursor) return;
         sentCursor = cursor;
-        queueMicrotask(() => socket.onmessage?.({ data: JSON.stringify({ cursor }) }));
+        deliverEvent(() => socket.onmessage?.({ data: JSON.stringify({ cursor }) }));
       } catch (error) {
         if (!(error instanceof FakeHttpError)) throw error;
         closeSocket(4000 + error.status);
@@ -117,7 +122,7 @@ export class FakeNetwork implements Transport {
     };
 
     this.socketClosers.add(closeSocket);
-    queueMicrotask(() => (this.isOnline ? socket.onopen?.() : closeSocket(ABNORMAL_CLOSE_CODE)));
+    deliverEvent(() => (this.isOnline ? socket.onopen?.() : closeSocket(ABNORMAL_CLOSE_CODE)));
     return socket as Socket;
   };
 }

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@/api/errors';
 import {
   createStagedBackup,
   dropStagedBackup,
@@ -44,16 +45,20 @@ export function discardRestore(context: SyncContext): void {
   context.state.setState({ restore: { step: 'idle' } });
 }
 
-/** Stages every record of the account. Returns its cursor, or null when the user cancelled. */
+/**
+ * Stages every record of the account, continuing an interrupted download. Returns the last page's
+ * cursor, or null when no restore is needed any more.
+ */
 async function downloadBackup(
   context: SyncContext,
   session: ActiveSession,
 ): Promise<number | null> {
   const { api, connection, state } = context;
-  let cursor = 0;
-  let recordCount = 0;
-  state.setState({ restore: { step: 'downloading', recordCount } });
-  createStagedBackup(connection);
+  const { restore } = state.getState();
+  let { cursor, recordCount } =
+    restore.step === 'downloading' ? restore : { cursor: 0, recordCount: 0 };
+  if (cursor === 0) createStagedBackup(connection);
+  state.setState({ restore: { step: 'downloading', cursor, recordCount } });
 
   for (let hasMore = true; hasMore;) {
     const page = await api.exportRecords(session, cursor);
@@ -61,7 +66,7 @@ async function downloadBackup(
     stageChanges(connection, page.changes);
     ({ cursor, hasMore } = page);
     recordCount += page.changes.length;
-    state.setState({ failure: null, restore: { step: 'downloading', recordCount } });
+    state.setState({ failure: null, restore: { step: 'downloading', cursor, recordCount } });
 
     await yieldToUi();
     assertSessionActive(session);
@@ -101,7 +106,9 @@ function applyBackup(
 /** If a restore is needed, downloads the backup and then applies it or asks Merge or Replace. */
 export async function advanceRestore(context: SyncContext, session: ActiveSession): Promise<void> {
   const { state, connection } = context;
-  if (state.getState().restore.step !== 'idle' || !isRestoreNeeded(context, session)) return;
+  const { step } = state.getState().restore;
+  if (step !== 'idle' && step !== 'downloading') return;
+  if (!isRestoreNeeded(context, session)) return discardRestore(context);
   try {
     const cursor = await downloadBackup(context, session);
     assertSessionActive(session);
@@ -113,7 +120,8 @@ export async function advanceRestore(context: SyncContext, session: ActiveSessio
     if (mode) applyBackup(context, session, backup, mode);
     else state.setState({ restore: { step: 'choosing', ...backup } });
   } catch (error) {
-    discardRestore(context);
+    // A 409 means that the server went back in time, so the staged pages are not its records.
+    if (hasErrorCode(error, 'cursor_ahead')) discardRestore(context);
     throw error;
   }
 }

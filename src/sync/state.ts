@@ -29,7 +29,7 @@ export type RestoreMode = 'merge' | 'replace';
 
 export type RestoreState =
   | { step: 'idle' }
-  | { step: 'downloading'; recordCount: number }
+  | { step: 'downloading'; recordCount: number; cursor: number }
   | { step: 'choosing' | 'applying'; summary: BackupSummary; cursor: number }
   | { step: 'done'; summary: BackupSummary; mode: RestoreMode };
 
