@@ -88,7 +88,7 @@ export function renderReportSummary(trends: Trends, range: DateRange, headline: 
       carbCounts: food,
     };
   });
-  const topFoods = html`<h2>Foods that added the most ${countName}</h2>
+  const topFoods = html`<h2>Foods that added the most ${countName}, in total</h2>
     ${renderTable('Food', 'Entries', foodRows)}`;
   return html`<div class="figures">${renderFigures(trends)}</div>
     <h2>Daily ${countName}</h2>

@@ -18,9 +18,8 @@ async function readCsvBatches(db: Database, range: DateRange): Promise<string[]>
   const batches: string[] = [];
   let from = findNextLoggedDate(db, range.from);
   while (from !== undefined && from <= range.to) {
-    const batchEnd = shiftDate(from, BATCH_DAY_COUNT - 1);
-    const isLastBatch = batchEnd >= range.to;
-    const to = isLastBatch ? range.to : batchEnd;
+    const isLastBatch = from > shiftDate(range.to, -BATCH_DAY_COUNT);
+    const to = isLastBatch ? range.to : shiftDate(from, BATCH_DAY_COUNT - 1);
     batches.push(formatCsvRecords(listEntries(db, { from, to })));
     if (isLastBatch) break;
     await yieldToEventLoop();
