@@ -3,9 +3,6 @@ const { cpSync } = require('node:fs');
 const path = require('node:path');
 
 const packageDirectory = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/package.json'));
-for (const fileName of ['index.mjs', 'sqlite3.wasm']) {
-  cpSync(
-    path.join(packageDirectory, 'dist', fileName),
-    path.join(__dirname, 'public', 'sqlite', fileName),
-  );
-}
+cpSync(path.join(packageDirectory, 'dist'), path.join(__dirname, 'public', 'sqlite'), {
+  recursive: true,
+});
