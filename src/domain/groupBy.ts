@@ -1,5 +1,8 @@
 /** Groups `items` in order of first appearance, like `Map.groupBy`, which Hermes may lack. */
-export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);

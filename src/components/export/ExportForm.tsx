@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { PERIOD_OPTIONS, type Period } from '@/components/journal/periods';
-import { RadioCard, RadioGroup } from '@/components/settings/RadioCard';
+import { RadioCards } from '@/components/settings/RadioCards';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -86,17 +86,12 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
         <DateRow label="To" value={range.to} onChange={(to) => setSelection({ ...range, to })} />
       </RowCard>
       <SectionLabel>Format</SectionLabel>
-      <RadioGroup label="File format">
-        {FORMAT_OPTIONS.map(({ value, title, subtitle }) => (
-          <RadioCard
-            key={value}
-            title={title}
-            subtitle={subtitle}
-            isSelected={value === format}
-            onSelect={() => setFormat(value)}
-          />
-        ))}
-      </RadioGroup>
+      <RadioCards<ExportFormat>
+        label="File format"
+        options={FORMAT_OPTIONS}
+        value={format}
+        onChange={setFormat}
+      />
       <Notice>
         The file is attached to a new email. If mail isn’t set up on this phone, you can share or
         save it instead.

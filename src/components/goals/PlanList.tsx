@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RadioCard, RadioGroup } from '@/components/settings/RadioCard';
+import { RadioCards } from '@/components/settings/RadioCards';
 import { Notice } from '@/components/ui/Notice';
 import type { Plan } from '@/domain/plans';
 
@@ -11,19 +11,8 @@ interface Props {
 }
 
 export function PlanList({ plans, selectedPlan, onSelect }: Props): ReactNode {
-  return (
-    <RadioGroup label="Plan">
-      {plans.map((plan) => (
-        <RadioCard
-          key={plan.name}
-          title={plan.name}
-          subtitle={plan.summary}
-          isSelected={plan === selectedPlan}
-          onSelect={() => onSelect(plan)}
-        />
-      ))}
-    </RadioGroup>
-  );
+  const options = plans.map((plan) => ({ value: plan, title: plan.name, subtitle: plan.summary }));
+  return <RadioCards label="Plan" options={options} value={selectedPlan} onChange={onSelect} />;
 }
 
 export function PlanDisclaimer(): ReactNode {

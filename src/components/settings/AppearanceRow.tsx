@@ -4,9 +4,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeviceSettings, type Appearance } from '@/stores/deviceSettings';
 
-import { RadioCard, RadioGroup } from './RadioCard';
+import { RadioCards, type RadioOption } from './RadioCards';
 
-const OPTIONS: { value: Appearance; title: string; subtitle: string }[] = [
+const OPTIONS: RadioOption<Appearance>[] = [
   { value: 'system', title: 'Match system', subtitle: 'Follows your phone’s setting' },
   { value: 'light', title: 'Light', subtitle: 'Always light' },
   { value: 'dark', title: 'Dark', subtitle: 'Always dark' },
@@ -31,17 +31,12 @@ export function AppearanceRow(): ReactNode {
       />
       {isOpen && (
         <Sheet title="Appearance" onClose={() => setIsOpen(false)}>
-          <RadioGroup label="Theme">
-            {OPTIONS.map(({ value, title, subtitle }) => (
-              <RadioCard
-                key={value}
-                title={title}
-                subtitle={subtitle}
-                isSelected={value === appearance}
-                onSelect={() => selectAppearance(value)}
-              />
-            ))}
-          </RadioGroup>
+          <RadioCards
+            label="Theme"
+            options={OPTIONS}
+            value={appearance}
+            onChange={selectAppearance}
+          />
         </Sheet>
       )}
     </>
