@@ -1,5 +1,6 @@
 """Builds the FastAPI application. The entry points differ only in the arguments they pass."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -39,7 +40,11 @@ def create_app(settings: ApiSettings, receipt_verifier: ReceiptVerifier) -> Fast
             open_database(settings) as session_factory,
             run_listener(settings.database_url) as listener,
         ):
-            yield {"session_factory": session_factory, "listener": listener}
+            yield {
+                "session_factory": session_factory,
+                "listener": listener,
+                "sync_semaphore": asyncio.Semaphore(settings.database_pool_size),
+            }
 
     app = FastAPI(
         title="Crumbtrail sync API",

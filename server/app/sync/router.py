@@ -1,7 +1,7 @@
 import json
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from app import errors
 from app.dependencies import Database
@@ -9,9 +9,10 @@ from app.entitlements.dependencies import EntitledAccount
 from app.errors import describe_errors
 from app.schemas import get_current_timestamp
 from app.sync import service
+from app.sync.admission import acquire_sync_slot
 from app.sync.schemas import Cursor, SyncPage, SyncRequest
 
-router = APIRouter(tags=["sync"])
+router = APIRouter(tags=["sync"], dependencies=[Depends(acquire_sync_slot, scope="function")])
 
 COMMON_ERRORS = (
     errors.InvalidSessionError,
