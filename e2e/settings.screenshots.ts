@@ -8,7 +8,7 @@ const CATALOG_URL = /foods.*\.db/;
 test('First launch', async ({ page }) => {
   await openPreview(page, { isFirstLaunch: true });
   await captureScreen(page, 'welcome');
-  await getByLabel(page, /more plans$/).click();
+  await getByLabel(page, 'More plans').click();
   await getByLabel(page, /^Bernstein/).click();
   await captureScreen(page, 'welcome-all-plans');
 });
@@ -22,7 +22,6 @@ test('Plan and goals', async ({ page }) => {
   await getByLabel(page, 'Dinner carbs goal in grams').fill('600');
   await getByLabel(page, 'Whole day net carbs goal in grams').fill('1,000');
   await getByLabel(page, 'Save goals').click();
-  await page.getByText(/^With no daily goal/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'goals-errors');
 });
 

@@ -29,7 +29,7 @@ test('the first-launch screen does not return after a restart', async () => {
 test('a plan from the longer list sets the headline and the goal of Today', async () => {
   await renderApp({ isFirstLaunch: true });
 
-  await press(/more plans$/);
+  await press('More plans');
   await press(/^Atkins 40/);
   await press('Start my diary');
 

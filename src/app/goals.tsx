@@ -59,15 +59,15 @@ export default function GoalsRoute(): ReactNode {
             : 'Your first goals also apply to earlier days.'
         }`}
       </Notice>
+      <SectionLabel>Daily goal</SectionLabel>
+      <RowCard>
+        <GoalFields control={control} scope="day" />
+      </RowCard>
       <SectionLabel>Meal goals</SectionLabel>
       <RowCard>
         {MEALS.map((meal) => (
           <GoalFields key={meal} control={control} scope={meal} />
         ))}
-      </RowCard>
-      <SectionLabel>Daily goal</SectionLabel>
-      <RowCard>
-        <GoalFields control={control} scope="day" />
       </RowCard>
       <Notice>With no daily goal, the four meal goals are added up once all are set.</Notice>
     </Screen>

@@ -40,8 +40,7 @@ export default function WelcomeRoute(): ReactNode {
       <PlanList plans={isExpanded ? PLANS : COMMON_PLANS} selectedPlan={plan} onSelect={setPlan} />
       {!isExpanded && (
         <Button
-          label="Atkins, South Beach and more"
-          accessibilityLabel="Atkins, South Beach and more plans"
+          label="More plans"
           variant="text"
           icon="chevron-down"
           onPress={() => setIsExpanded(true)}

@@ -2,7 +2,7 @@ import { formatDate, shiftDate, type DateRange } from './dates';
 
 export type ExportFormat = 'csv' | 'pdf';
 
-/** The phone lays out the whole report in memory, at two or three days a page. */
+/** The phone lays out the whole report in memory, at about two days a page. */
 export const MAX_REPORT_DAY_COUNT = 180;
 
 /** Formats `range` as "Jan 7, 2027 – Jan 13, 2027", or as one date when it has one day. */
@@ -20,7 +20,7 @@ export function getExportProblem(
   if (range.from > range.to) return 'The From date is after the To date. Change one of them.';
   if (entryCount === 0) return 'Nothing was logged on these dates. Choose a different range.';
   if (format === 'pdf' && range.from <= shiftDate(range.to, -MAX_REPORT_DAY_COUNT)) {
-    return `A PDF report covers up to ${MAX_REPORT_DAY_COUNT} days. Choose a shorter range, or export a CSV, which has no limit.`;
+    return `A PDF report covers up to ${MAX_REPORT_DAY_COUNT} days. Choose a shorter range, or send a CSV.`;
   }
   return null;
 }

@@ -62,7 +62,7 @@ export const PLANS: Plan[] = [
   createDailyNetPlan('South Beach, phase 1', 40),
   {
     name: 'Bernstein 6-12-12',
-    summary: 'Total carbs · 6 g breakfast, 12 g lunch, 12 g dinner',
+    summary: 'Total carbs · 6, 12 and 12 g by meal',
     headline: 'carbs',
     goals: {
       ...EMPTY_GOAL_SET,

@@ -19,8 +19,9 @@ export const REPORT_STYLES = html`<style>
   .muted { color: #5b6b5a; font-weight: normal; }
   .over { color: #b3453d; font-weight: bold; }
 
-  .figures { display: flex; margin: 14pt -3pt 0; }
-  .figure { flex: 1; margin: 0 3pt; padding: 8pt 10pt; border-radius: 8pt; background: #eff6e0; }
+  .figures { display: flex; margin-top: 14pt; }
+  .figure { flex: 1; padding: 8pt 10pt; border-radius: 8pt; background: #eff6e0; }
+  .figure + .figure { margin-left: 6pt; }
   .figure b { display: block; font-size: 16pt; white-space: nowrap; }
 
   .chart { display: flex; height: 120pt; border-bottom: 0.75pt solid #5b6b5a; }

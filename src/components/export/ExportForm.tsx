@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_OPTIONS, type Period } from '@/components/journal/periods';
 import { RadioCards } from '@/components/settings/RadioCards';
@@ -15,6 +16,7 @@ import { getExportProblem, type ExportFormat } from '@/domain/exportRange';
 import { formatCount } from '@/domain/numbers';
 import { useEntryCounts, useExport } from '@/hooks/useExport';
 import { useToday } from '@/hooks/useToday';
+import { SPACING } from '@/theme/tokens';
 
 type QuickRange = Period | 'all';
 
@@ -52,7 +54,7 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
     <Screen
       header={header}
       footer={
-        <>
+        <View style={styles.footer}>
           {error === null ? (
             <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
               {`${formatCount(entryCount, 'entry', 'entries')} on ${formatCount(dayCount, 'day')}`}
@@ -67,7 +69,7 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
             isBusy={isRunning}
             onPress={startExport}
           />
-        </>
+        </View>
       }
     >
       <SectionLabel>Dates</SectionLabel>
@@ -93,9 +95,11 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
         onChange={setFormat}
       />
       <Notice>
-        The file is attached to a new email. If mail isn’t set up on this phone, you can share or
-        save it instead.
+        The file is attached to a new email. If this phone can’t send mail, you can share or save
+        the file instead.
       </Notice>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.sm } });

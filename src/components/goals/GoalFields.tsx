@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldRow } from '@/components/ui/FieldRow';
@@ -16,6 +16,8 @@ const FIELDS = [
   { key: 'carbs', label: HEADLINE_LABELS.carbs },
   { key: 'netCarbs', label: HEADLINE_LABELS.net },
 ] as const;
+/** Below this window width, in units of the text size, the label goes above the fields. */
+const MIN_INLINE_WIDTH = 360;
 
 interface Props {
   control: Control<GoalFormValues, unknown, GoalSettings>;
@@ -24,13 +26,15 @@ interface Props {
 
 /** The carb goal and the net-carb goal of one meal, or of the day. */
 export function GoalFields({ control, scope }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const scopeLabel = scope === 'day' ? 'Whole day' : MEAL_LABELS[scope];
   return (
-    <View style={styles.row}>
-      <AppText weight="semibold" style={styles.label}>
+    <View style={[styles.row, isInline && styles.inlineRow]}>
+      <AppText weight="semibold" style={isInline && styles.inlineLabel}>
         {scopeLabel}
       </AppText>
-      <View style={styles.fields}>
+      <View style={isInline && styles.inlineFields}>
         <FieldRow>
           {FIELDS.map(({ key, label }) => (
             <FormField
@@ -51,14 +55,9 @@ export function GoalFields({ control, scope }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  label: { flexGrow: 1, minWidth: 84 },
-  fields: { flexGrow: 3, flexBasis: 216 },
+  row: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  inlineRow: { flexDirection: 'row', paddingTop: SPACING.sm },
+  // The margin centers the label on the inputs, below their captions.
+  inlineLabel: { flex: 2, marginTop: 37 },
+  inlineFields: { flex: 5 },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SegmentedRow } from '@/components/settings/SegmentedRow';
 import type { ChoiceOption } from '@/components/ui/choice';
-import { ListRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { HEADLINE_LABELS, type Headline } from '@/domain/nutrition';
 
 const OPTIONS: ChoiceOption<Headline>[] = [
@@ -16,10 +15,5 @@ interface Props {
 }
 
 export function HeadlineRow(props: Props): ReactNode {
-  return (
-    <ListRow
-      title="Headline"
-      trailing={<SegmentedControl label="Headline" options={OPTIONS} {...props} />}
-    />
-  );
+  return <SegmentedRow label="Headline" options={OPTIONS} {...props} />;
 }

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CarbFigures, describeCarbCounts } from '@/components/ui/CarbFigures';
 import { Icon } from '@/components/ui/Icon';
 import { TouchableRow } from '@/components/ui/Touchable';
-import { formatRelativeDate, type LocalDate } from '@/domain/dates';
+import { formatDate, formatRelativeDate, getRelativeDayName, type LocalDate } from '@/domain/dates';
 import type { DaySummary } from '@/domain/daySummary';
 import { formatGoalBalance } from '@/domain/goals';
 import { formatCount } from '@/domain/numbers';
@@ -21,10 +21,16 @@ interface Props {
 }
 
 export function DayRow({ day, today, headline }: Props): ReactNode {
-  const title = formatRelativeDate(day.date, today);
+  // The month's heading shows the year, so only the accessibility label repeats it.
+  const title = getRelativeDayName(day.date, today) ?? formatDate(day.date, 'EEEE, MMM d');
   const entryCountText = formatCount(day.entries.length, 'entry', 'entries');
   const excessText = day.status === 'over' && formatGoalBalance(day.totalGrams, day.goalGrams);
-  const labelParts = [title, entryCountText, describeCarbCounts(day.totals), excessText];
+  const labelParts = [
+    formatRelativeDate(day.date, today),
+    entryCountText,
+    describeCarbCounts(day.totals),
+    excessText,
+  ];
 
   function openDay(): void {
     selectDate(day.date);
@@ -64,6 +70,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

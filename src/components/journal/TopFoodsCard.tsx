@@ -49,7 +49,7 @@ export function TopFoodsCard({ trends: { topFoods, bars }, headline }: Props): R
       {isOpen && (
         <Sheet title="Top foods" onClose={() => setIsOpen(false)}>
           <AppText color="textSecondary">
-            {`These added the most ${countName} over the last ${bars.length} days.`}
+            {`Your main sources of ${countName}, totaled over the last ${bars.length} days.`}
           </AppText>
           <RowCard>
             {topFoods.map((food) => (

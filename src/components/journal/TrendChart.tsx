@@ -9,7 +9,7 @@ import { GOAL_COLORS } from '@/theme/goalColors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
-const PLOT_HEIGHT = 104;
+const PLOT_HEIGHT = 100;
 const WEEK_LENGTH = 7;
 /** The labels share one row, which leaves no room for larger text. */
 const MAX_FONT_SCALE = 1.2;
@@ -84,33 +84,39 @@ export function TrendChart({ trends }: { trends: Trends }): ReactNode {
       aria-label={`Chart of ${bars.length} days. The highest day is ${highestText}.`}
       style={styles.chart}
     >
-      <View style={styles.axis}>
-        <AxisLabel>{`Highest ${highestText}`}</AxisLabel>
-        {currentGoal > 0 && (
-          <View style={styles.legend}>
-            <View style={[styles.legendLine, { backgroundColor: colors.heroText }]} />
-            <AxisLabel>{`Goal ${formatDecimal(currentGoal)} g`}</AxisLabel>
-          </View>
-        )}
-      </View>
       <View style={styles.plot}>
         {bars.map((bar) => (
           <Column key={bar.date} bar={bar} scaleGrams={scaleGrams} />
         ))}
       </View>
       <Axis bars={bars} />
+      <View style={styles.legendRow}>
+        {currentGoal > 0 && (
+          <View style={styles.legend}>
+            <View style={[styles.legendLine, { backgroundColor: colors.heroText }]} />
+            <AxisLabel>{`Goal ${formatDecimal(currentGoal)} g`}</AxisLabel>
+          </View>
+        )}
+        <AxisLabel>{`Highest ${highestText}`}</AxisLabel>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
-  plot: { flexDirection: 'row', height: PLOT_HEIGHT, marginTop: SPACING.xs },
+  plot: { flexDirection: 'row', height: PLOT_HEIGHT, marginTop: SPACING.sm },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '76%', minHeight: 3, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
   goalLine: { position: 'absolute', left: 0, right: 0, height: 1, opacity: 0.7 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   weekday: { flex: 1, alignItems: 'center' },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + SPACING.xxs },
   legendLine: { width: SPACING.md, height: 1, opacity: 0.7 },
 });

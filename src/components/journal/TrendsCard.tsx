@@ -24,7 +24,7 @@ export function TrendsCard({ trends, headline }: Props): ReactNode {
         <AppText variant="heading" role="heading" color="heroText">
           {`Nothing logged in the last ${trends.bars.length} days`}
         </AppText>
-        <AppText color="heroTextSecondary">Log a meal on Today to see your averages here.</AppText>
+        <AppText color="heroTextSecondary">Log a meal to see your averages here.</AppText>
       </HeroCard>
     );
   }

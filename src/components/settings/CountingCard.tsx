@@ -5,12 +5,13 @@ import { HeadlineRow } from '@/components/goals/HeadlineRow';
 import { RowCard } from '@/components/ui/Card';
 import type { ChoiceOption } from '@/components/ui/choice';
 import { ListRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatGoalSummary } from '@/domain/plans';
 import type { UnitSystem } from '@/domain/units';
 import { useGoalSettings } from '@/hooks/useGoalSettings';
 import { useSaveSetting } from '@/hooks/useSaveSetting';
 import { useSettings } from '@/hooks/useSettings';
+
+import { SegmentedRow } from './SegmentedRow';
 
 const UNIT_OPTIONS: ChoiceOption<UnitSystem>[] = [
   { value: 'metric', label: 'Metric' },
@@ -30,16 +31,11 @@ export function CountingCard(): ReactNode {
         onPress={() => router.navigate('/goals')}
       />
       <HeadlineRow value={headline} onChange={(value) => saveSetting('headline', value)} />
-      <ListRow
-        title="Units"
-        trailing={
-          <SegmentedControl
-            label="Units"
-            options={UNIT_OPTIONS}
-            value={units}
-            onChange={(value) => saveSetting('units', value)}
-          />
-        }
+      <SegmentedRow
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={units}
+        onChange={(value) => saveSetting('units', value)}
       />
     </RowCard>
   );
