@@ -1,8 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Change } from '@/api/types';
-
-import { getRecordKey } from './FakeRecordLog';
 import type { FakeServer } from './FakeServer';
 import { editAtRandom, type Random } from './randomEdits';
 import { OTHER_EMAIL, sortChanges, TEST_EMAIL, TEST_PASSWORD, TestDevice } from './TestDevice';
@@ -106,9 +103,7 @@ export class Simulation {
 
   /** Except by Replace, a record neither disappears from a device nor returns to an older version. */
   private checkVersions(participant: Participant): void {
-    const versions = new Map(
-      participant.device.listRecords().map((record) => [getRecordKey(record), record.updatedAt]),
-    );
+    const versions = participant.device.readVersions();
     for (const [key, updatedAt] of participant.knownVersions) {
       if ((versions.get(key) ?? -1) < updatedAt)
         this.violations.push(`${key} lost version ${updatedAt}`);
@@ -134,6 +129,8 @@ export class Simulation {
   private async performAction(participant: Participant): Promise<void> {
     const { device } = participant;
     const { random, server } = this;
+    const { restore, session } = device.engine.state.getState();
+    const isAsked = restore.step === 'choosing';
     const actions: Record<string, [weight: number, perform: () => unknown]> = {
       edit: [
         50,
@@ -150,18 +147,9 @@ export class Simulation {
       switchAccount: [3, () => this.signIn(device, random.pick([TEST_EMAIL, OTHER_EMAIL]))],
       requestRestore: [3, () => device.engine.requestRestore()],
       cancelRestore: [3, () => device.engine.cancelRestore()],
-      merge: [
-        device.getStatus() === 'choiceNeeded' ? 30 : 0,
-        () => this.answerQuestion(participant, 'merge'),
-      ],
-      replace: [
-        device.getStatus() === 'choiceNeeded' ? 20 : 0,
-        () => this.answerQuestion(participant, 'replace'),
-      ],
-      signIn: [
-        device.engine.state.getState().session ? 0 : 40,
-        () => this.signIn(device, TEST_EMAIL),
-      ],
+      merge: [isAsked ? 30 : 0, () => this.answerQuestion(participant, 'merge')],
+      replace: [isAsked ? 20 : 0, () => this.answerQuestion(participant, 'replace')],
+      signIn: [session ? 0 : 40, () => this.signIn(device, TEST_EMAIL)],
       backUpServer: [2, () => (this.restoreRecords = server.backUpRecords())],
       restoreServer: [
         1,
@@ -201,7 +189,7 @@ export class Simulation {
 
   private async checkConvergence(): Promise<void> {
     await this.reconnectDevices();
-    const serverRecords: Change[] = sortChanges(this.server.listRecords(TEST_EMAIL));
+    const serverRecords = sortChanges(this.server.listRecords(TEST_EMAIL));
     // With `checkVersions`, equality means that the highest `updatedAt` on any device has won.
     this.participants.forEach((participant, index) => {
       const { device } = participant;

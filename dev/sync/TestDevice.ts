@@ -1,7 +1,10 @@
+import { getTableName } from 'drizzle-orm';
+
 import type { Change } from '@/api/types';
 import type { SqlConnection } from '@/db/connection';
 import { addEntries, listDayEntries } from '@/db/repositories/entries';
 import { countChanges, listChanges } from '@/db/repositories/syncQueue';
+import { RECORD_TABLES } from '@/db/schema';
 import type { UserStore, Writer } from '@/db/userStore';
 import { openSyncEngine, type SyncEngine } from '@/sync/engine';
 import { getSyncStatus, type SyncStatus } from '@/sync/status';
@@ -109,6 +112,15 @@ export class TestDevice {
   listRecords(): Change[] {
     const statuses = ['pending', 'synced', 'refused'] as const;
     return sortChanges(statuses.flatMap((status) => listChanges(this.store.db, status, 1_000_000)));
+  }
+
+  /** Returns each record's `updatedAt` by table and id. It is much faster than `listRecords`. */
+  readVersions(): Map<string, number> {
+    const query = Object.values(RECORD_TABLES)
+      .map(getTableName)
+      .map((name) => `SELECT '${name}/' || id, updated_at FROM ${name}`)
+      .join(' UNION ALL ');
+    return new Map(this.connection.getRows(query, []) as [string, number][]);
   }
 
   /** Lists the changes of each `POST /sync` that had any. */

@@ -15,7 +15,7 @@ import { createTestServices } from './createTestServices';
 /** The date of every screen test unless it passes `now`: a Wednesday. */
 export const TEST_DATE = '2027-01-13';
 
-interface Options {
+export interface RenderOptions {
   /** Writes the diary that exists before the app starts. */
   seed?(writer: Writer): void;
   services?: Partial<Services>;
@@ -48,7 +48,7 @@ async function launchApp(services: Services): Promise<void> {
 }
 
 /** Starts the real routes on real SQLite, with fake timers. */
-export async function renderApp(options: Options = {}): Promise<TestApp> {
+export async function renderApp(options: RenderOptions = {}): Promise<TestApp> {
   const { seed, now = `${TEST_DATE}T08:30`, isFirstLaunch = false } = options;
   jest.useFakeTimers({ now: new Date(now) });
   await AsyncStorage.clear();
