@@ -43,7 +43,7 @@ module.exports = defineConfig([
     rules: { 'typed/explicit-module-boundary-types': 'error' },
   },
   {
-    files: ['*.js', 'dev/*.js'],
+    files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   restrictImports(['index.tsx', 'src/**'], []),

@@ -1,21 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+
+import { findChromium } from './scripts/findChromium';
 
 const PREVIEW_PORT = 8090;
 
 /** `PREVIEW_URL` selects a preview that is already running, such as that of `npm run dev`. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const baseURL = runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`;
-
-function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  try {
-    return execSync(command, { encoding: 'utf8' }).trim();
-  } catch {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-}
 
 export default defineConfig({
   testDir: 'e2e',
