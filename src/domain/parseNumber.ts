@@ -10,10 +10,17 @@ const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION = /^(?:(\d+)\s+)?(\d+)\s*\/\s*(\d+)$/;
 const COMMA_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2},\d{3}$/;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
+/** Arabic, Persian and full-width digits. The low four bits of each code point are its value. */
+const LOCALIZED_DIGIT = /[٠-٩۰-۹０-９]/g;
 
-/** Rewrites "1½" as "1 1/2" and full-width digits as ASCII. */
+/** Rewrites "1½" as "1 1/2", and what a localized keypad types as ASCII. */
 function normalizeNumberText(text: string): string {
-  return text.replace(VULGAR_FRACTION, ' $&').normalize('NFKC').replace(/⁄/g, '/').trim();
+  return text
+    .replace(VULGAR_FRACTION, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(LOCALIZED_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/g, '.')
+    .replace(/⁄/g, '/')
+    .trim();
 }
 
 function createFailure(message: string): ParseResult {

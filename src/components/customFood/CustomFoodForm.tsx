@@ -7,11 +7,11 @@ import { RowCard } from '@/components/ui/Card';
 import { EditorActions } from '@/components/ui/EditorActions';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
+import { FormHeading } from '@/components/ui/FormHeading';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { goBack, ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
@@ -83,7 +83,7 @@ export function CustomFoodForm({ foodId, initialValues, notice, onSaved }: Props
       <FormField {...fieldProps} name="name" label="Name" />
       <FormField {...fieldProps} name="brand" label="Brand (optional)" autoCapitalize="words" />
 
-      <SectionLabel>One serving</SectionLabel>
+      <FormHeading title="Serving" hint="The serving that the label’s figures are for." />
       <FieldRow>
         <FormField
           {...fieldProps}
@@ -96,7 +96,7 @@ export function CustomFoodForm({ foodId, initialValues, notice, onSaved }: Props
           {...fieldProps}
           name="servingDescription"
           label="Description"
-          placeholder="1 bar"
+          placeholder="e.g. 1 bar"
           autoCapitalize="none"
         />
       </FieldRow>
@@ -107,11 +107,21 @@ export function CustomFoodForm({ foodId, initialValues, notice, onSaved }: Props
         onChange={(unit) => setChoice('servingUnit', unit)}
       />
 
-      <SectionLabel>In one serving. Only carbs are required.</SectionLabel>
+      <FormHeading title="Nutrition per serving" hint="Only carbs are required." />
+      <HeroCard>
+        <CarbCountPair counts={previewCarbCounts(values)} />
+      </HeroCard>
       <FieldRow>
         <FormField {...gramProps} name="carbs" label="Carbs" />
         <FormField {...gramProps} name="fiber" label="Fiber" />
       </FieldRow>
+      <RowCard>
+        <SwitchRow
+          label="This label’s carbs already exclude fiber (UK, EU, Australia)"
+          value={values.carbsExcludeFiber}
+          onChange={(value) => setChoice('carbsExcludeFiber', value)}
+        />
+      </RowCard>
       <FieldRow>
         <FormField {...gramProps} name="sugarAlcohol" label="Sugar alcohols" />
         <FormField {...gramProps} name="kcal" label="Calories" suffix="kcal" />
@@ -120,15 +130,7 @@ export function CustomFoodForm({ foodId, initialValues, notice, onSaved }: Props
         <FormField {...gramProps} name="protein" label="Protein" />
         <FormField {...gramProps} name="fat" label="Fat" />
       </FieldRow>
-      <HeroCard>
-        <CarbCountPair counts={previewCarbCounts(values)} />
-      </HeroCard>
       <RowCard>
-        <SwitchRow
-          label="This label’s carbs already exclude fiber (UK, EU, Australia)"
-          value={values.carbsExcludeFiber}
-          onChange={(value) => setChoice('carbsExcludeFiber', value)}
-        />
         <SwitchRow
           label="This is a drink"
           value={values.isDrink}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CarbFigures, describeCarbCounts } from '@/components/ui/CarbFigures';
@@ -13,6 +13,9 @@ import type { Settings } from '@/domain/settings';
 import { SPACING } from '@/theme/tokens';
 
 import { FoodTile, type TileKind } from './FoodTile';
+
+/** Matches the spaces at which a line must not break: before a unit or a separator. */
+const SPACE_BEFORE_UNIT = / (?=(g|ml|fl|oz)\b|·)/g;
 
 /** What a row shows of a food or preset. */
 export interface FoodSummary {
@@ -43,17 +46,18 @@ interface SummaryProps {
 
 /** A name and portion, with the carbs on the right. With large text the carbs move below. */
 export function FoodSummaryView({ summary, isFavorite = false }: SummaryProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
         <View style={styles.nameLine}>
-          <AppText weight="medium" numberOfLines={2} style={styles.name}>
+          <AppText weight="medium" numberOfLines={Math.ceil(2 * fontScale)} style={styles.name}>
             {summary.name}
           </AppText>
           {isFavorite && <Icon name="star" size={13} color="warningBar" />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {summary.detail}
+          {summary.detail.replace(SPACE_BEFORE_UNIT, '\u00a0')}
         </AppText>
       </View>
       <CarbFigures counts={summary.counts} headline={summary.headline} />

@@ -66,7 +66,7 @@ export function CookedDishForm(): ReactNode {
       <Notice>
         {`The whole dish has ${formatGrams(getTotals(items).carbs)} of carbs. Weigh it after cooking, without the pot, or say how many portions it makes.`}
       </Notice>
-      <FormField control={control} name="name" label="Dish name" placeholder="Lentil soup" />
+      <FormField control={control} name="name" label="Dish name" placeholder="e.g. Lentil soup" />
       <SegmentedControl
         label="Measure the dish in"
         options={YIELD_OPTIONS}

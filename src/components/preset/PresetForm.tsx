@@ -61,7 +61,7 @@ export function PresetForm(): ReactNode {
     >
       <TextField
         label="Name"
-        placeholder="Usual breakfast"
+        placeholder="e.g. Usual breakfast"
         value={name}
         onChangeText={(text) => updatePresetDraft({ name: text })}
         error={getError('name')}

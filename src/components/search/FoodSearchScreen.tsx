@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, type TextInput } from 'react-native';
+import { BackHandler, Platform, type TextInput } from 'react-native';
 
 import type { FoodTarget } from '@/components/food/navigation';
 import { Button } from '@/components/ui/Button';
@@ -65,7 +65,7 @@ export function FoodSearchScreen({ header, footer, target, meal, onAdd }: Props)
 
   useFocusEffect(
     useCallback(() => {
-      if (restaurant === undefined) return;
+      if (restaurant === undefined || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         selectRestaurant(undefined);
         return true;

@@ -36,6 +36,7 @@ export function GoalFitCard({ food, form, slot, editedEntryId }: Props): ReactNo
     getGoalGrams(goals, slot.meal, headline) === 0 && getGoalGrams(goals, 'day', headline) > 0;
   const goalGrams = getGoalGrams(goals, usesDayGoal ? 'day' : slot.meal, headline);
   const scopeName = usesDayGoal ? 'Day' : MEAL_LABELS[slot.meal];
+  const totalLabel = `${scopeName} ${form.portion ? 'after this' : 'so far'}`;
   const goalName = `your ${usesDayGoal ? 'daily' : scopeName} goal`;
 
   const otherEntries = (usesDayGoal ? entries : filterByMeal(entries, slot.meal)).filter(
@@ -53,13 +54,8 @@ export function GoalFitCard({ food, form, slot, editedEntryId }: Props): ReactNo
 
   return (
     <Card>
-      <View
-        accessible
-        role="group"
-        aria-label={`${scopeName} after this: ${progress}`}
-        style={styles.total}
-      >
-        <AppText weight="semibold">{scopeName} after this</AppText>
+      <View accessible role="group" aria-label={`${totalLabel}: ${progress}`} style={styles.total}>
+        <AppText weight="semibold">{totalLabel}</AppText>
         <AppText weight="semibold" color={GOAL_COLORS[status].text} isNumeric>
           {progress}
         </AppText>

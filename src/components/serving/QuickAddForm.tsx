@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { returnToToday } from '@/components/food/navigation';
+import { CarbCountPair } from '@/components/food/NutritionCard';
 import { Button } from '@/components/ui/Button';
 import { EditorActions } from '@/components/ui/EditorActions';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Screen } from '@/components/ui/Screen';
 import { goBack, ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Entry } from '@/domain/diary';
 import { MEAL_LABELS } from '@/domain/meals';
+import { getNutrition } from '@/domain/nutrition';
 import { getQuickAddValues, quickAddSchema } from '@/domain/quickAdd';
 import { useEntryActions } from '@/hooks/useEntries';
 import { useFormExit } from '@/hooks/useFormExit';
@@ -27,6 +30,7 @@ export function QuickAddForm({ entry }: { entry?: Entry }): ReactNode {
     resolver: zodResolver(quickAddSchema),
     defaultValues: getQuickAddValues(entry),
   });
+  const preview = quickAddSchema.safeParse({ ...useWatch({ control }), name: '' }).data;
   const submitAndLeave = useFormExit(formState.isDirty || scheduleForm.isDirty);
   const { logAmounts, updateEntry, deleteEntry } = useEntryActions();
 
@@ -56,6 +60,9 @@ export function QuickAddForm({ entry }: { entry?: Entry }): ReactNode {
       header={<ScreenHeader title={entry ? 'Edit entry' : 'Quick add'} navigation="close" />}
       footer={footer}
     >
+      <HeroCard>
+        <CarbCountPair counts={preview ? getNutrition(preview) : null} />
+      </HeroCard>
       <FieldRow>
         <FormField
           control={control}
@@ -71,7 +78,7 @@ export function QuickAddForm({ entry }: { entry?: Entry }): ReactNode {
         control={control}
         name="name"
         label="Name (optional)"
-        placeholder="Birthday cake"
+        placeholder="e.g. Birthday cake"
       />
       <ScheduleCard form={scheduleForm} />
     </Screen>

@@ -83,6 +83,6 @@ const useStyles = createStylesHook((colors) => ({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   body: { flex: 1 },
   content: { gap: SPACING.md },
-  footer: { backgroundColor: colors.background },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
   footerContent: { gap: SPACING.xs, paddingVertical: SPACING.sm },
 }));
