@@ -1,5 +1,11 @@
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  moduleNameMapper: {
+    // Metro takes this entry from its source, where the worklets plugin finds the gesture callbacks.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+  },
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/dev'],
 };
 

@@ -54,3 +54,7 @@ export function getByLabel(page: Page, label: string | RegExp): Locator {
     .filter({ visible: true })
     .first();
 }
+
+export async function tapControls(page: Page, ...labels: (string | RegExp)[]): Promise<void> {
+  for (const label of labels) await getByLabel(page, label).click();
+}
