@@ -7,7 +7,7 @@
   <meta name="color-scheme" content="light dark">
   <meta name="robots" content="noindex">
   <title>{% block title %}{% endblock %} · Crumbtrail</title>
-  <link rel="icon" href="/static/logo.svg">
+  <link rel="icon" href="/static/logo.png">
   <link rel="stylesheet" href="/static/theme.css">
   <link rel="stylesheet" href="/static/components.css">
   <link rel="stylesheet" href="/static/layout.css">
@@ -22,7 +22,7 @@
 </head>
 <body>
   <header class="site-header">
-    <a class="brand" href="/"><img src="/static/logo.svg" alt="" width="32" height="32">Crumbtrail</a>
+    <a class="brand" href="/"><img src="/static/logo.png" alt="" width="32" height="32">Crumbtrail</a>
     {% if account_email %}
     <form class="account" method="post" action="/sign-out">
       {{ csrf_field() }}
