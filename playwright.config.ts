@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: '**/*.screenshots.ts' },
+    { name: 'bench', testMatch: '**/*.bench.ts' },
   ],
   webServer: runningPreviewUrl
     ? undefined
