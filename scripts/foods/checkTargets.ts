@@ -12,15 +12,7 @@ const MAX_SIZE_BYTES = 90_000_000;
 /** The share of each set in `relevance/` that must pass. */
 const MIN_PASS_RATES = { regression: 1, core: 0.95, extended: 0.95 };
 
-export const HOSTILE_QUERIES = [
-  '"',
-  '*',
-  'AND',
-  'NEAR(',
-  '🍎',
-  'a '.repeat(5000),
-  'x'.repeat(10_000),
-];
+const HOSTILE_QUERIES = ['"', '*', 'AND', 'NEAR(', '🍎', 'a '.repeat(5000), 'x'.repeat(10_000)];
 /** A can of Diet Coke as UPC-E, UPC-A, EAN-13 and GTIN-14. */
 const BARCODE_FORMS = ['04965802', '049000006582', '0049000006582', '00049000006582'];
 

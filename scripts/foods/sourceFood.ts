@@ -43,7 +43,6 @@ export interface SourceFood {
 export type RejectRow = (reason: string) => void;
 
 export interface Importer {
-  dataset: DatasetPrefix;
   credit: Omit<SourceCredit, 'foodCount'>;
   /** The files that it reads from the data directory. */
   fileNames: string[];

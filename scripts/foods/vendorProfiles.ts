@@ -18,8 +18,8 @@ export interface VendorProfile extends Vendor {
 }
 
 const MAX_PHRASE_WORD_COUNT = 4;
-/** A phrase in a plain food's name counts as this many occurrences. */
-const GENERIC_OCCURRENCE_WEIGHT = 30;
+/** How many occurrences a phrase counts for: "Whopper" at Burger King outweighs Whoppers. */
+const OCCURRENCE_WEIGHTS = { generic: 30, wellKnownChain: 10, otherVendor: 1 };
 /** A key names a vendor when it has at least this many foods per occurrence in other names. */
 const MIN_FOODS_PER_OCCURRENCE = 0.5;
 
@@ -62,6 +62,13 @@ function createProfile(source: Vendor['source'], foods: SourceFood[]): VendorPro
   };
 }
 
+function getOccurrenceWeight(vendor: Vendor | null): number {
+  if (!vendor) return OCCURRENCE_WEIGHTS.generic;
+  const isWellKnownChain =
+    vendor.source === 'restaurant' && findWellKnownVendor('restaurant', getVendorKey(vendor.name));
+  return isWellKnownChain ? OCCURRENCE_WEIGHTS.wellKnownChain : OCCURRENCE_WEIGHTS.otherVendor;
+}
+
 /** Counts how often each of `keys` occurs as a phrase in the name of another vendor's food. */
 function countOccurrences(foods: SourceFood[], keys: Set<string>): Map<string, number> {
   const counts = new Map<string, number>();
@@ -73,7 +80,7 @@ function countOccurrences(foods: SourceFood[], keys: Set<string>): Map<string, n
       for (const word of words.slice(start, start + MAX_PHRASE_WORD_COUNT)) {
         phrase += word;
         if (keys.has(phrase) && !ownKey.startsWith(phrase)) {
-          addCount(counts, phrase, vendor ? 1 : GENERIC_OCCURRENCE_WEIGHT);
+          addCount(counts, phrase, getOccurrenceWeight(vendor));
         }
       }
     }

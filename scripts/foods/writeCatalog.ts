@@ -6,23 +6,18 @@ import Database from 'libsql';
 import {
   ALIAS_SEPARATOR,
   BASES,
-  EVERYDAY_TOKEN,
-  FILTER_TOKENS,
   FOOD_FLAGS,
-  KNOWN_WORD_WEIGHT,
   NUTRIENT_SCALE,
   SOURCES,
-  createChainToken,
   createFoodKey,
-  createVendorToken,
   type StoredServing,
 } from '@/catalog/format';
 import type { CatalogInfo } from '@/catalog/types';
 import { FOOD_CATEGORIES } from '@/domain/food';
-import { createSearchTokens, listSearchableWords, splitWords } from '@/domain/searchText';
+import { createSearchTokens } from '@/domain/searchText';
 
-import { addCount } from './collections';
 import type { RankedFood } from './rankFoods';
+import { createVocabulary, getVendorText, listIndexTokens } from './searchIndex';
 import { isDrink } from './sourceFood';
 import type { VendorProfile } from './vendorProfiles';
 
@@ -65,8 +60,6 @@ const FINAL_STATEMENTS = `
 type Cell = string | number | null;
 
 const INSERT_BATCH_SIZE = 2000;
-const EVERYDAY_WORD_WEIGHT = 1000;
-const WELL_KNOWN_WORD_WEIGHT = 4;
 
 /** Inserts `items` in JSON batches, which is several times faster than libsql's per-row binding. */
 function insertRows<Item>(
@@ -84,47 +77,6 @@ function insertRows<Item>(
     statement ??= database.prepare(`INSERT INTO ${table} SELECT ${cells} FROM json_each(?)`);
     statement.run([JSON.stringify(rows)]);
   }
-}
-
-function getVendorText({ name, aliases, keys }: VendorProfile): string {
-  return [name, ...aliases, ...keys].join(', ');
-}
-
-function getSearchableText({ food, vendor }: RankedFood): string {
-  const { name, aliases = [], keywords = '' } = food;
-  return [vendor ? getVendorText(vendor) : '', name, ...aliases, keywords].join(', ');
-}
-
-function listIndexTokens(rankedFood: RankedFood): string[] {
-  const { food, vendor } = rankedFood;
-  const tokens = createSearchTokens(getSearchableText(rankedFood));
-  if (food.everydayIndex !== undefined) tokens.push(EVERYDAY_TOKEN);
-  if (isDrink(food)) tokens.push(FILTER_TOKENS.drinks);
-  if (vendor) tokens.push(...vendor.keys.map(createVendorToken));
-  if (vendor?.source === 'brand') tokens.push(FILTER_TOKENS.brands);
-  if (vendor?.source === 'restaurant') {
-    tokens.push(FILTER_TOKENS.restaurants, createChainToken(splitWords(vendor.name)));
-  }
-  return tokens;
-}
-
-/** USDA's spelling is trusted over a label's, and an everyday food is the likeliest target. */
-function getWordWeight({ food, vendor }: RankedFood): number {
-  if (vendor) return vendor.isWellKnown ? WELL_KNOWN_WORD_WEIGHT : 1;
-  return food.everydayIndex === undefined ? KNOWN_WORD_WEIGHT : EVERYDAY_WORD_WEIGHT;
-}
-
-/** Returns every searchable word and vendor token with the total weight of its foods. */
-function createVocabulary(foods: RankedFood[]): [string, number][] {
-  const weights = new Map<string, number>();
-  for (const rankedFood of foods) {
-    const words = listSearchableWords(getSearchableText(rankedFood));
-    const vendorTokens = rankedFood.vendor?.keys.map(createVendorToken) ?? [];
-    for (const word of new Set([...words, ...vendorTokens])) {
-      addCount(weights, word, getWordWeight(rankedFood));
-    }
-  }
-  return [...weights];
 }
 
 function encodeServings({ food }: RankedFood): string {

@@ -8,9 +8,10 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE_WORD = /^[a-z]{4,20}$/;
 const MAX_CORRECTED_WORD_COUNT = 5;
 const MIN_SPLIT_PART_LENGTH = 3;
+const MIN_SOUNDALIKE_LENGTH = 7;
 
-/** How many times heavier than a rare word its correction must be. */
-const MIN_WEIGHT_RATIO = 40;
+/** How many times heavier than a word its correction must be. */
+const MIN_WEIGHT_RATIOS = { withResults: 40, withoutResults: 2 };
 
 interface Correction {
   index: number;
@@ -36,47 +37,69 @@ function listEdits(word: string): string[] {
   return edits;
 }
 
-/** Returns the weight of `edit` as a replacement for `word`, discounted for unlikely typos. */
-function weighEdit(word: string, edit: string, weights: Map<string, number>): number {
-  const parts = edit.split(' ');
-  const weight = Math.min(...parts.map((part) => weights.get(part) ?? 0));
-  if (weight === 0 || stemWord(edit) === stemWord(word)) return 0;
-  if (parts.length > 1) return weight / 50;
-  return edit[0] === word[0] ? weight : weight / 10;
+/** Returns the consonants that misspellings by ear keep: "cntlp" for "cantelope" and "cantaloupe". */
+function getConsonants(word: string): string {
+  return word.replace(/[aeiouyhw]/g, '').replace(/(.)\1/g, '$1');
+}
+
+/** Returns the likeliest replacement of `word`. Unlikely kinds of typo count for less. */
+function findReplacement(
+  word: string,
+  edits: string[],
+  weights: Map<string, number>,
+): Pick<Correction, 'text' | 'weight'> {
+  let best = { text: word, weight: 0 };
+  const consider = (text: string, weight: number): void => {
+    if (weight > best.weight && stemWord(text) !== stemWord(word)) best = { text, weight };
+  };
+  const getWeight = (text: string): number => weights.get(text) ?? 0;
+
+  for (const edit of edits) {
+    if (edit.includes(' ')) consider(edit, Math.min(...edit.split(' ').map(getWeight)) / 50);
+    else consider(edit, getWeight(edit) / (edit[0] === word[0] ? 1 : 10));
+  }
+  if (word.length >= MIN_SOUNDALIKE_LENGTH) {
+    const consonants = getConsonants(word);
+    weights.forEach((weight, text) => {
+      if (getConsonants(text) === consonants) consider(text, weight / 20);
+    });
+  }
+  return best;
 }
 
 async function listCorrections(
   database: CatalogDatabase,
   words: string[],
-  { completions }: VocabularyMatches,
+  { completions, vendorTokensByWord }: VocabularyMatches,
   hasResults: boolean,
 ): Promise<Correction[]> {
   const suspects = words
     .map((word, index) => ({ word, index, originalWeight: completions.get(word)?.weight ?? 0 }))
-    .filter(({ word }) => CORRECTABLE_WORD.test(word))
-    .filter(({ originalWeight }) => !hasResults || originalWeight < KNOWN_WORD_WEIGHT)
+    .filter(({ word, originalWeight }) => {
+      const isKnown = originalWeight >= KNOWN_WORD_WEIGHT || vendorTokensByWord.has(word);
+      return CORRECTABLE_WORD.test(word) && !(hasResults && isKnown);
+    })
     .slice(0, MAX_CORRECTED_WORD_COUNT)
     .map((suspect) => ({ ...suspect, edits: listEdits(suspect.word) }));
   const joinedWords = hasResults ? [] : words.slice(1).map((word, index) => words[index] + word);
   if (suspects.length + joinedWords.length === 0) return [];
 
-  const editedWords = suspects.flatMap(({ edits }) => edits.join(' ').split(' '));
-  const weights = await readWeights(database, [...editedWords, ...joinedWords]);
-
+  const weights = await readWeights(
+    database,
+    [...suspects.flatMap(({ edits }) => edits.join(' ').split(' ')), ...joinedWords],
+    suspects
+      .filter(({ word }) => word.length >= MIN_SOUNDALIKE_LENGTH)
+      .map(({ word }) => word.slice(0, 2)),
+  );
   const joins = joinedWords.map((text, index) => {
     return { index, wordCount: 2, text, weight: weights.get(text) ?? 0, originalWeight: 1 };
   });
   const replacements = suspects.map(({ word, index, originalWeight, edits }) => {
-    const best = { index, wordCount: 1, text: word, weight: 0, originalWeight };
-    for (const text of edits) {
-      if (!weights.has(text) && !text.includes(' ')) continue;
-      const weight = weighEdit(word, text, weights);
-      if (weight > best.weight) Object.assign(best, { text, weight });
-    }
-    return best;
+    return { index, wordCount: 1, originalWeight, ...findReplacement(word, edits, weights) };
   });
+  const minRatio = hasResults ? MIN_WEIGHT_RATIOS.withResults : MIN_WEIGHT_RATIOS.withoutResults;
   return [...joins, ...replacements].filter(
-    ({ weight, originalWeight }) => weight > originalWeight * MIN_WEIGHT_RATIO,
+    ({ weight, originalWeight }) => weight > originalWeight * minRatio,
   );
 }
 

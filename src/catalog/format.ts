@@ -34,7 +34,7 @@ export const ALIAS_SEPARATOR = '|';
 export const MAX_INDEXED_PREFIX_LENGTH = 3;
 
 /** From this `words.weight` on, a word is not a misspelling that the sources happen to contain. */
-export const KNOWN_WORD_WEIGHT = 25;
+export const KNOWN_WORD_WEIGHT = 200;
 
 /** Index tokens that no query word can produce, because words never contain "_". */
 export const FILTER_TOKENS = { brands: '_b', drinks: '_d', restaurants: '_r' } as const;

@@ -14,10 +14,15 @@ export function joinTokens(tokens: Iterable<string>, operator: 'AND' | 'OR'): st
   return `("${[...tokens].join(`" ${operator} "`)}")`;
 }
 
-function createTermExpression(term: QueryTerm, { completions }: VocabularyMatches): string {
+function createTermExpression(
+  term: QueryTerm,
+  { completions, vendorTokensByWord }: VocabularyMatches,
+): string {
   const completedWords = completions.get(term.word)?.words ?? [];
+  // The vendor's token lets "body armor" match BodyArmor, whose label has neither word.
+  const vendorTokens = vendorTokensByWord.get(term.word) ?? [];
   const alternatives = [
-    joinTokens(new Set([term.stem, ...completedWords.map(stemWord)]), 'OR'),
+    joinTokens(new Set([term.stem, ...completedWords.map(stemWord), ...vendorTokens]), 'OR'),
     ...(term.word.length <= MAX_INDEXED_PREFIX_LENGTH ? [`"${term.word}"*`] : []),
     ...term.synonyms.map((stems) => joinTokens(stems, 'AND')),
     ...(term.isOptional ? [`"${EVERYDAY_TOKEN}"`] : []),

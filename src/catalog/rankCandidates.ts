@@ -2,6 +2,7 @@ import type { QueryTerm } from '@/domain/searchText';
 
 import { ALIAS_SEPARATOR } from './format';
 import { isSizeStem, parseName, type ParsedName } from './parseName';
+import type { VocabularyMatches } from './vocabulary';
 
 export interface Candidate {
   rank: number;
@@ -14,15 +15,17 @@ export interface Candidate {
   isVendorNamed: 0 | 1;
 }
 
-export interface RankingQuery {
+export interface RankingQuery extends Pick<
+  VocabularyMatches,
+  'isVendorOnly' | 'vendorTokensByWord'
+> {
   terms: QueryTerm[];
-  /** The whole query is the name of a brand or chain. */
-  isVendorOnly: boolean;
 }
 
 /** Points added to a candidate's prior. */
 const WEIGHTS = {
   namedVendor: 45,
+  unnamedVendor: -10,
   /** Every word of the name, sizes aside, is in the query. */
   wholeName: 16,
   /** Every word before the name's first comma is in the query. */
@@ -38,7 +41,7 @@ const WEIGHTS = {
   /** The term matches the vendor's name, although the query does not name that vendor. */
   vendorTerm: -9,
   /** The term matches only a keyword that is not displayed. */
-  hiddenTerm: -24,
+  hiddenTerm: -30,
   omittedOptionalTerm: -12,
   /** These apply once for each better candidate with the same ... */
   sameVendorAndName: -24,
@@ -73,7 +76,11 @@ interface NameMatch {
 }
 
 /** Scores how closely `name`, which is the candidate's name or an alias, corresponds to `terms`. */
-function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): NameMatch {
+function matchName(
+  name: ParsedName,
+  { terms, vendorTokensByWord }: RankingQuery,
+  candidate: Candidate,
+): NameMatch {
   const vendorStems = candidate.vendor === null ? [] : parseName(candidate.vendor).stems;
   const matchedStems = candidate.isVendorNamed ? [...vendorStems] : [];
   let score = 0;
@@ -85,7 +92,7 @@ function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): 
       matchedStems.push(...wholeMatch);
       continue;
     }
-    if (candidate.isVendorNamed && findWholeMatch(term, vendorStems)) continue;
+    if (candidate.isVendorNamed && vendorTokensByWord.has(term.word)) continue;
     const prefixMatch = findPrefixMatch(term, name.stems);
     if (prefixMatch !== undefined) {
       matchedStems.push(prefixMatch);
@@ -94,7 +101,7 @@ function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): 
         term === terms[terms.length - 1] ? WEIGHTS.lastTermPrefix : WEIGHTS.earlierTermPrefix;
     } else if (term.isOptional) {
       score += WEIGHTS.omittedOptionalTerm;
-    } else if (!candidate.isVendorNamed) {
+    } else {
       const matchesVendor = findWholeMatch(term, vendorStems) ?? findPrefixMatch(term, vendorStems);
       score += matchesVendor ? WEIGHTS.vendorTerm : WEIGHTS.hiddenTerm;
     }
@@ -113,23 +120,28 @@ function matchName(name: ParsedName, terms: QueryTerm[], candidate: Candidate): 
   // "apple" is all of "Applesauce" only as a prefix, which earns no bonus.
   const isComplete = extraHeadCount + extraQualifierCount === 0;
   if (!hasPrefixMatch) {
-    if (matchedStems.includes(name.stems[name.headLength - 1] ?? '')) score += WEIGHTS.headNoun;
+    // USDA ends a name with the specific kind: "Wine, table, white, Chardonnay".
+    const nouns = [
+      name.stems[name.headLength - 1],
+      candidate.vendor === null ? name.stems[name.stems.length - 1] : undefined,
+    ];
+    if (matchedStems.some((stem) => nouns.includes(stem))) score += WEIGHTS.headNoun;
     if (extraHeadCount === 0) score += WEIGHTS.wholeHead;
     if (isComplete) score += WEIGHTS.wholeName;
   }
   return { score, isComplete };
 }
 
-function scoreCandidate(candidate: Candidate, { terms, isVendorOnly }: RankingQuery): number {
-  const { name, aliases, prior, isVendorNamed } = candidate;
-  let nameScore = matchName(parseName(name), terms, candidate).score;
+function scoreCandidate(candidate: Candidate, query: RankingQuery): number {
+  const { name, aliases, vendor, prior, isVendorNamed } = candidate;
+  let nameScore = matchName(parseName(name), query, candidate).score;
   for (const alias of aliases?.split(ALIAS_SEPARATOR) ?? []) {
-    const { score, isComplete } = matchName(parseName(alias), terms, candidate);
+    const { score, isComplete } = matchName(parseName(alias), query, candidate);
     if (isComplete) nameScore = Math.max(nameScore, score + WEIGHTS.alias);
   }
-  if (!isVendorNamed) return prior + nameScore;
+  if (!isVendorNamed) return prior + nameScore + (vendor === null ? 0 : WEIGHTS.unnamedVendor);
   // A vendor's name alone says little about the product, so popularity decides.
-  return WEIGHTS.namedVendor + (isVendorOnly ? 2 * prior + nameScore / 4 : prior + nameScore);
+  return WEIGHTS.namedVendor + (query.isVendorOnly ? 2 * prior + nameScore / 4 : prior + nameScore);
 }
 
 interface ScoredCandidate {

@@ -13,8 +13,6 @@ export const PAGE_SIZE = 30;
 /** How many matches are reranked: overall, and within the brands or chains that a query names. */
 const GENERAL_WINDOW_SIZE = 150;
 const VENDOR_WINDOW_SIZE = 150;
-/** A query with fewer matches than this is checked for typos. */
-const TYPO_CHECK_MATCH_COUNT = 25;
 
 /** The best matches of a query by static rank. The remaining matches follow in static order. */
 interface CandidateWindow {
@@ -93,7 +91,7 @@ async function readPage(
   const { candidates, terms, vocabulary } = window;
   const start = pageIndex * PAGE_SIZE;
   // One rank beyond the page shows whether another page exists.
-  const ranks = rankCandidates(candidates, { terms, isVendorOnly: vocabulary.isVendorOnly }).slice(
+  const ranks = rankCandidates(candidates, { ...vocabulary, terms }).slice(
     start,
     start + PAGE_SIZE + 1,
   );
@@ -127,7 +125,7 @@ export async function searchFoods(
 
   const window = await readWindow(database, words, request);
   const matchCount = window.candidates.length;
-  if (words.length > 0 && matchCount < TYPO_CHECK_MATCH_COUNT) {
+  if (words.length > 0 && matchCount < GENERAL_WINDOW_SIZE) {
     const correctedWords = await correctSpelling(
       database,
       words,

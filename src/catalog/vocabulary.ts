@@ -1,4 +1,9 @@
-import { createVendorKey, createVendorToken, MAX_INDEXED_PREFIX_LENGTH } from './format';
+import {
+  createVendorKey,
+  createVendorToken,
+  KNOWN_WORD_WEIGHT,
+  MAX_INDEXED_PREFIX_LENGTH,
+} from './format';
 import type { CatalogDatabase } from './types';
 
 const MAX_VENDOR_WORD_COUNT = 5;
@@ -9,6 +14,8 @@ export interface VocabularyMatches {
   completions: Map<string, { words: string[]; weight: number }>;
   /** The index tokens of the brands and chains that consecutive query words name. */
   vendorTokens: string[];
+  /** For each word that is part of such a name: that vendor's tokens. */
+  vendorTokensByWord: Map<string, string[]>;
   /** The whole query is the name of a brand or chain. */
   isVendorOnly: boolean;
 }
@@ -37,7 +44,11 @@ export async function readVocabulary(
   const prefixRanges = words
     .filter((word) => word.length > MAX_INDEXED_PREFIX_LENGTH)
     .map((word) => [word, `${word}\uffff`]);
-  const possibleTokens = new Set(listPhrases(words).flatMap(listVendorTokens));
+  const phrases = listPhrases(words).map((phrase) => ({
+    phrase,
+    tokens: listVendorTokens(phrase),
+  }));
+  const possibleTokens = new Set(phrases.flatMap(({ tokens }) => tokens));
   const exactRanges = [...possibleTokens].map((token) => [token, token]);
   const rows = await database.getAllAsync<{ start: string; words: string; weight: number }>(
     `SELECT value ->> 0 AS start, group_concat(word, ' ') AS words, sum(weight) AS weight
@@ -47,7 +58,15 @@ export async function readVocabulary(
   );
 
   const vendorTokens = rows.map(({ start }) => start).filter((start) => possibleTokens.has(start));
+  const vendorTokensByWord = new Map<string, string[]>();
+  for (const { phrase, tokens } of phrases) {
+    for (const token of tokens.filter((candidate) => vendorTokens.includes(candidate))) {
+      for (const word of phrase)
+        vendorTokensByWord.set(word, [...(vendorTokensByWord.get(word) ?? []), token]);
+    }
+  }
   return {
+    vendorTokensByWord,
     completions: new Map(
       rows.map((row) => [row.start, { words: row.words.split(' '), weight: row.weight }]),
     ),
@@ -56,14 +75,18 @@ export async function readVocabulary(
   };
 }
 
-/** Returns the weight of each of `words` that is in the vocabulary. */
+/** Returns the weights of those `words` that exist, and of the known words with one of `prefixes`. */
 export async function readWeights(
   database: CatalogDatabase,
   words: string[],
+  prefixes: string[],
 ): Promise<Map<string, number>> {
   const rows = await database.getAllAsync<{ word: string; weight: number }>(
-    'SELECT word, weight FROM json_each(?) AS requested CROSS JOIN words ON word = requested.value',
-    [JSON.stringify(words)],
+    `SELECT word, weight FROM json_each(?) CROSS JOIN words ON word = value
+     UNION ALL
+     SELECT word, weight FROM json_each(?) CROSS JOIN words ON word BETWEEN value AND value || '~'
+     WHERE weight >= ${KNOWN_WORD_WEIGHT}`,
+    [JSON.stringify(words), JSON.stringify(prefixes)],
   );
   return new Map(rows.map(({ word, weight }) => [word, weight]));
 }

@@ -243,7 +243,6 @@ export const brandedImporter: Importer = {
     publisher: 'U.S. Department of Agriculture',
     terms: 'Public domain (CC0)',
   },
-  dataset: 'fdc',
   fileNames: [SOURCE_FILES.branded.fileName],
   minFoodCount: 350_000,
   importFoods,

@@ -135,7 +135,6 @@ export const cfdImporter: Importer = {
     publisher: 'Whalen et al., CSCI 2022, from menuwithnutrition.com',
     terms: 'Repository under the MIT license; none stated for the data',
   },
-  dataset: 'cfd',
   fileNames: [SOURCE_FILES.cfd.fileName],
   minFoodCount: 95_000,
   importFoods,

@@ -152,7 +152,6 @@ export const fnddsImporter: Importer = {
     publisher: 'U.S. Department of Agriculture',
     terms: 'Public domain',
   },
-  dataset: 'fndds',
   fileNames: [SOURCE_FILES.fnddsFoods, SOURCE_FILES.fnddsNutrients, SOURCE_FILES.fnddsPortions].map(
     ({ fileName }) => fileName,
   ),

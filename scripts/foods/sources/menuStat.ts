@@ -185,7 +185,6 @@ export const menuStatImporter: Importer = {
     publisher: 'New York City Department of Health and Mental Hygiene',
     terms: 'Published as a free download; no license granted',
   },
-  dataset: 'menustat',
   fileNames: [SOURCE_FILES.menuStat.fileName],
   minFoodCount: 23_000,
   importFoods,

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
-import type { Serving } from '@/domain/food';
+import type { FoodCategory, Serving } from '@/domain/food';
 
 import { createCategorizer } from '../categorize';
 import { applyEverydayFood } from '../everydayFoods';
@@ -37,16 +37,28 @@ async function readRecords(fileName: string): Promise<Map<number, string[]>> {
 }
 
 /** Returns the portions, those that are recipe yields or bulk amounts last. */
-function createServings(fields: string[]): Serving[] {
+function createServings(fields: string[], category: FoodCategory): Serving[] {
   const servings = PORTION_WEIGHT_FIELDS.flatMap((index) => {
     const grams = parseAmount(fields[index]);
     const text = (fields[index + 1] ?? '').replace(/,? *\( ?1 (NLEA )?serving ?\)|NLEA /gi, '');
     const label = createServingLabel(text);
     return grams && label ? [createServing(label, grams)] : [];
   });
+  const isSpooned = category === 'condiment' || category === 'oil';
   const isUnusual = ({ label }: Serving): number =>
-    Number(/yield|\blb\b|^1 (fl oz|roast|bird|cubic inch|recipe)/.test(label));
+    Number(
+      /yield|\blb\b|^1 (fl oz|roast|bird|cubic inch|recipe)/.test(label) ||
+        (isSpooned && label.startsWith('1 cup')),
+    );
   return servings.sort((first, second) => isUnusual(first) - isUnusual(second));
+}
+
+/** The heading that the name omits, common names, and the length of a sub: "6 inch sub". */
+function createKeywords(description: string, commonName: string, servings: Serving[]): string {
+  const lengths = servings.map(({ label }) => label).filter((label) => /^\d+ inch/.test(label));
+  return [description, commonName, ...lengths]
+    .map((text) => text.replace(/\(includes.*|includes USDA.*/i, ''))
+    .join(', ');
 }
 
 /** FNDDS and the newer menus describe the same foods better, so SR28's rows rank after them. */
@@ -73,13 +85,16 @@ async function importFoods(): Promise<SourceFood[]> {
     const description = getText('description');
     const naming = parseSr28Description(description);
 
+    const category = categorize(`${getText('group')} ${description}`, naming.name);
+    const servings = createServings(fields, category);
+
     const food: SourceFood = {
       dataset: 'sr28',
       sourceId,
       ...naming,
-      category: categorize(`${getText('group')} ${description}`, naming.name),
+      category,
       basis: 'mass',
-      servings: createServings(fields),
+      servings,
       nutrients: {
         carbs: getAmount('carbs'),
         fiber: getAmount('fiber'),
@@ -89,7 +104,7 @@ async function importFoods(): Promise<SourceFood[]> {
         protein: getAmount('protein'),
         fat: getAmount('fat'),
       },
-      keywords: `${description.replace(/\(includes.*/i, '')}, ${getText('commonName').replace(/includes USDA.*/i, '')}`,
+      keywords: createKeywords(description, getText('commonName'), servings),
       priorAdjustment: getPriorAdjustment(getText('group'), naming),
     };
     return applyEverydayFood(food);
@@ -102,7 +117,6 @@ export const sr28Importer: Importer = {
     publisher: 'U.S. Department of Agriculture',
     terms: 'Public domain',
   },
-  dataset: 'sr28',
   fileNames: [],
   minFoodCount: 8700,
   importFoods,

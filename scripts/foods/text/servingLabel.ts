@@ -33,7 +33,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bpkg\b\.?/g, 'package'],
   [/^(per|about|approx\w*\.?|abt\.?) |\|.*$|\b(about|per serving|per container)$/g, ''],
   [/^1 serving,? \(? ?(?=[\d.])(?![\d.]+ (g|ml)\b)|, (1 )?serving$/g, ''],
-  [/, ?(?=\(|or )/g, ' '],
+  [/, ?(?=\(|or )|(?<=inch), /g, ' '],
   [/^[\d.]+ pt\b.*/, ''],
   [/^one\b/, '1'],
   [/^two\b/, '2'],
