@@ -52,11 +52,11 @@ test('sign-in and password reset', async ({ openPhone, account }) => {
   await captureHeading(phone, 'Sign in to sync', 'sync-signed-out');
   await submitCredentials(phone, 'Sign in', createCredentials());
   await captureText(phone, /is not correct/, 'sync-sign-in-error');
-  await tap(phone, 'I’m new');
+  await tap(phone, 'New account');
   await submitCredentials(phone, 'Create account', { email: 'sam@example', password: 'short' });
   await captureText(phone, /^Use at least/, 'sync-sign-up-errors');
 
-  await tap(phone, 'I have an account', 'Forgot password?');
+  await tap(phone, 'Existing account', 'Forgot password?');
   await getByLabel(phone, 'E-mail').fill(account.email);
   await captureScreen(phone, 'sync-reset-request');
   await tap(phone, 'Send code');

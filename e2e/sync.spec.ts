@@ -35,7 +35,7 @@ test('acceptance 10: after a purchase and sign-in, an entry appears on a second 
   await expect(getByLabel(phoneA, 'Buy')).toBeVisible();
   await expect(getByLabel(phoneA, 'Sync now')).toBeHidden();
 
-  await tap(phoneA, 'Buy', 'I’m new');
+  await tap(phoneA, 'Buy', 'New account');
   await submitCredentials(phoneA, 'Create account', credentials);
   await expectHeading(phoneA, 'Up to date');
   await expect(getByLabel(phoneA, 'Sync now')).toBeVisible();

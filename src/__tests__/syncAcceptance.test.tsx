@@ -48,7 +48,7 @@ test('acceptance 10: after a purchase and sign-in, entries appear on a second de
   await renderSyncApp(server, { seed: (writer) => addNamedEntries(writer, 'Apple') });
   await openSyncSection();
   await press('Buy');
-  await press('I’m new');
+  await press('New account');
   await submitCredentials('Create account');
   expect(screen.getByLabelText('Sync now')).toBeOnTheScreen();
   screen.unmount();

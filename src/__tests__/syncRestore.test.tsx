@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listDayEntries } from '@/db/repositories/entries';
 import { useDeviceSettings } from '@/stores/deviceSettings';
 import { FakeServer } from '@dev/sync/FakeServer';
-import { addNamedEntries, createAccount, TEST_EMAIL } from '@dev/sync/TestDevice';
+import { addNamedEntries, createAccount, OTHER_EMAIL, TEST_EMAIL } from '@dev/sync/TestDevice';
 import { advanceTime, TEST_DATE } from '@dev/testing/renderApp';
 import {
   openOtherDevice,
@@ -54,6 +54,16 @@ describe('on first launch', () => {
 
     await press('Done');
     expect(screen.getByLabelText('Start my diary')).toBeOnTheScreen();
+  });
+
+  test('after an account without a backup, another account can be tried', async () => {
+    createAccount(server, OTHER_EMAIL);
+    await openOtherDevice(server, 'Apple');
+    await submitCredentials('Sign in', OTHER_EMAIL);
+    await press('Try another account');
+    await submitCredentials('Sign in');
+
+    expect(screen.getByLabelText(/^Apple, /)).toBeOnTheScreen();
   });
 
   test('a failed download is shown, and continues by itself', async () => {

@@ -8,6 +8,7 @@ import type { ErrorCode } from '@/api/types';
 
 const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   email_taken: 'email',
+  invalid_credentials: 'password',
   wrong_password: 'password',
   invalid_reset_code: 'code',
 };

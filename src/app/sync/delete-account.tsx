@@ -7,6 +7,7 @@ import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ValueRow } from '@/components/ui/ValueRow';
 import { accountDeletionSchema } from '@/domain/credentials';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { useServices } from '@/hooks/useRuntime';
@@ -16,7 +17,7 @@ import { showSnackbar } from '@/stores/snackbar';
 export default function DeleteAccountRoute(): ReactNode {
   const sync = useSyncEngine();
   const { confirm } = useServices();
-  const { account, session } = useSyncView();
+  const { account, session, receipt } = useSyncView();
   useLeaveWhen(session === null);
 
   const { form, submit, isSubmitting, formError } = useAccountForm(
@@ -51,19 +52,26 @@ export default function DeleteAccountRoute(): ReactNode {
         <ListRow
           icon="trash-outline"
           title="Your backup is erased"
-          subtitle={`Everything stored for ${account?.email ?? 'this account'}. This can’t be undone.`}
+          subtitle="The account and its online diary go too. This can’t be undone."
         />
         <ListRow
           icon="phone-portrait-outline"
           title="Your diary stays on this phone"
           subtitle="Your other devices keep theirs, and stop syncing."
         />
-        <ListRow
-          icon="receipt-outline"
-          title="You keep your purchase"
-          subtitle="A store purchase can be used with a new account."
-        />
+        {receipt !== null && (
+          <ListRow
+            icon="receipt-outline"
+            title="You keep your purchase"
+            subtitle="You can use it with a new account."
+          />
+        )}
       </RowCard>
+      {account && (
+        <RowCard>
+          <ValueRow label="Account" value={account.email} />
+        </RowCard>
+      )}
       <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
     </Screen>
   );

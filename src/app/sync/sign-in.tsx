@@ -12,8 +12,9 @@ export default function SignInRoute(): ReactNode {
       canSignUp
       hero={{
         icon: 'person-circle-outline',
-        title: 'One account for all your devices',
-        message: 'The add-on belongs to your account, so you only buy it once.',
+        title: 'Your sync account',
+        message:
+          'Use the same account on each device. The add-on belongs to it, so you buy it only once.',
       }}
     />
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,10 +11,36 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useServices } from '@/hooks/useRuntime';
 import { useSyncEngine, type SyncView } from '@/hooks/useSync';
 import type { BackupSummary, RestoreMode } from '@/sync/state';
+import { SPACING } from '@/theme/tokens';
 
-import { describeReplace, formatEntryCount, MERGE_DESCRIPTION } from './restoreText';
+import {
+  describeRemoval,
+  formatEntryCount,
+  MERGE_DESCRIPTION,
+  REPLACE_DESCRIPTION,
+} from './restoreText';
 import { StatusHero } from './StatusHero';
 import { describeStatus } from './statusText';
+
+interface ChoiceCardProps {
+  title: string;
+  description: string;
+  children: ReactNode;
+}
+
+function ChoiceCard({ title, description, children }: ChoiceCardProps): ReactNode {
+  return (
+    <Card style={styles.choice}>
+      <AppText variant="heading" role="heading">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {description}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
 
 interface Props {
   title: string;
@@ -35,7 +62,7 @@ export function RestoreChoiceScreen({ title, view, summary, children }: Props): 
       mode === 'merge' ||
       (await confirm({
         title: 'Replace this phone’s diary?',
-        message: `${describeReplace(summary)} This can’t be undone.`,
+        message: `${describeRemoval(summary)} Edits that haven’t synced are dropped. This can’t be undone.`,
         confirmLabel: 'Replace',
       }));
     if (!isConfirmed) return;
@@ -44,26 +71,7 @@ export function RestoreChoiceScreen({ title, view, summary, children }: Props): 
     await sync.chooseRestoreMode(mode).catch(() => setHasFailed(true));
   }
 
-  function renderChoice(mode: RestoreMode, label: string, description: string): ReactNode {
-    return (
-      <Card>
-        <AppText variant="heading" role="heading">
-          {mode === 'merge' ? 'Keep both' : 'Keep only the backup'}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {description}
-        </AppText>
-        <Button
-          label={label}
-          variant={mode === 'merge' ? 'primary' : 'secondary'}
-          onPress={() => void chooseMode(mode)}
-          isBusy={isApplying && chosenMode === mode}
-          isDisabled={isApplying}
-        />
-      </Card>
-    );
-  }
-
+  const isRemovingRecords = summary.removedEntryCount + summary.removedItemCount > 0;
   return (
     <Screen
       header={<ScreenHeader title={title} navigation="back" />}
@@ -82,9 +90,29 @@ export function RestoreChoiceScreen({ title, view, summary, children }: Props): 
         <ValueRow label="In the backup" value={formatEntryCount(summary.backupEntryCount)} />
         <ValueRow label="On this phone" value={formatEntryCount(summary.localEntryCount)} />
       </RowCard>
-      {renderChoice('merge', 'Merge', MERGE_DESCRIPTION)}
-      {renderChoice('replace', 'Replace', describeReplace(summary))}
+      <ChoiceCard title="Keep both" description={MERGE_DESCRIPTION}>
+        <Button
+          label="Merge"
+          onPress={() => void chooseMode('merge')}
+          isBusy={isApplying && chosenMode === 'merge'}
+          isDisabled={isApplying}
+        />
+      </ChoiceCard>
+      <ChoiceCard title="Keep only the backup" description={REPLACE_DESCRIPTION}>
+        <AppText variant="caption" weight="semibold" color={isRemovingRecords ? 'danger' : 'text'}>
+          {describeRemoval(summary)}
+        </AppText>
+        <Button
+          label="Replace"
+          variant="secondary"
+          onPress={() => void chooseMode('replace')}
+          isBusy={isApplying && chosenMode === 'replace'}
+          isDisabled={isApplying}
+        />
+      </ChoiceCard>
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ choice: { paddingVertical: SPACING.lg } });

@@ -27,7 +27,7 @@ function describeRestore(view: SyncView): StatusText {
       message:
         restore.mode === 'merge'
           ? 'This phone’s diary and your backup are being combined. You can keep logging.'
-          : 'This phone now matches your backup, and stays in sync.',
+          : 'This phone now matches your backup, and stays in sync from here on.',
     };
   }
   if (failure === null) {
@@ -42,34 +42,34 @@ function describeRestore(view: SyncView): StatusText {
   return failure === 'storage' ? describeStatus(view) : { ...describeStatus(view), message };
 }
 
-/** A restore while it downloads, waits to retry, or is done. */
-export function RestoreProgressScreen({
-  title,
-  view,
-}: {
+interface Props {
   title: string;
   view: SyncView;
-}): ReactNode {
+}
+
+/** A restore while it downloads, waits to retry, or is done. */
+export function RestoreProgressScreen({ title, view }: Props): ReactNode {
   const sync = useSyncEngine();
   const { account, restore, failure, isRunning } = view;
   const isDone = restore.step === 'done';
   const hasFailed = !isDone && failure !== null;
+
+  function switchAccount(): void {
+    void sync.signOut();
+    sync.requestRestore();
+  }
+
+  function renderFooter(): ReactNode {
+    if (isDone) return <Button label="Done" onPress={goBack} />;
+    return (
+      hasFailed && (
+        <Button label="Try again" onPress={() => void sync.syncNow()} isBusy={isRunning} />
+      )
+    );
+  }
+
   return (
-    <Screen
-      header={<ScreenHeader title={title} navigation="back" />}
-      footer={
-        <>
-          {hasFailed && (
-            <Button label="Try again" onPress={() => void sync.syncNow()} isBusy={isRunning} />
-          )}
-          <Button
-            label={isDone ? 'Done' : 'Cancel'}
-            variant={isDone ? 'primary' : 'secondary'}
-            onPress={goBack}
-          />
-        </>
-      }
-    >
+    <Screen header={<ScreenHeader title={title} navigation="back" />} footer={renderFooter()}>
       <StatusHero {...describeRestore(view)} isBusy={!isDone && !hasFailed} />
       <RowCard>
         {account && <ValueRow label="Account" value={account.email} />}
@@ -80,6 +80,9 @@ export function RestoreProgressScreen({
           />
         )}
       </RowCard>
+      {isDone && !restore.summary.hasBackupRecords && (
+        <Button variant="text" label="Try another account" onPress={switchAccount} />
+      )}
     </Screen>
   );
 }

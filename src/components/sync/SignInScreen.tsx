@@ -15,8 +15,8 @@ import type { StatusText } from './statusText';
 import { SubmitFooter } from './SubmitFooter';
 
 const MODE_OPTIONS: { value: SignInMode; label: string }[] = [
-  { value: 'signIn', label: 'I have an account' },
-  { value: 'signUp', label: 'I’m new' },
+  { value: 'signIn', label: 'Existing account' },
+  { value: 'signUp', label: 'New account' },
 ];
 
 interface Props {

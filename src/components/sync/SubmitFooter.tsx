@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { SPACING } from '@/theme/tokens';
 
 interface Props {
   label: string;
@@ -15,9 +17,11 @@ interface Props {
 /** A screen's main action and its failure, which stays in view however the content is scrolled. */
 export function SubmitFooter({ error, ...buttonProps }: Props): ReactNode {
   return (
-    <>
+    <View style={styles.footer}>
       {!!error && <Notice tone="error">{error}</Notice>}
       <Button {...buttonProps} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.sm } });

@@ -18,7 +18,7 @@ function getSubtitle({ status, account, lastSyncAt }: SyncView, today: LocalDate
   if (status === 'notPurchased') return 'Add-on for your other devices and the web';
   if (account === null) return 'You have the add-on';
   if (status !== 'upToDate' || lastSyncAt === null) return account.email;
-  return `${account.email} · ${formatSyncTime(lastSyncAt, today)}`;
+  return `Last synced: ${formatSyncTime(lastSyncAt, today)}`;
 }
 
 function StatusRow(): ReactNode {

@@ -8,9 +8,13 @@ export function formatEntryCount(count: number): string {
 export const MERGE_DESCRIPTION =
   'Keeps what’s on this phone and in the backup. Where the two differ, the later change wins, so goals and settings that are newer on this phone win too.';
 
-export function describeReplace({ removedEntryCount, removedItemCount }: BackupSummary): string {
+export const REPLACE_DESCRIPTION =
+  'Makes this phone match the backup, including goals and settings. Edits that haven’t synced are dropped.';
+
+/** Says what Replace removes. A favorite counts as a saved food. */
+export function describeRemoval({ removedEntryCount, removedItemCount }: BackupSummary): string {
   const entries = removedEntryCount === 0 ? 'no entries' : formatEntryCount(removedEntryCount);
+  if (removedItemCount === 0) return `Removes ${entries} from this phone.`;
   const items = formatCount(removedItemCount, 'saved food or preset', 'saved foods or presets');
-  const removed = removedItemCount === 0 ? entries : `${entries} and ${items}`;
-  return `Makes this phone match the backup, including goals and settings. Removes ${removed} from this phone, and drops edits that haven’t synced.`;
+  return `Removes ${entries} ${removedEntryCount === 0 ? 'but' : 'and'} ${items} from this phone.`;
 }
