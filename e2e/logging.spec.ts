@@ -70,6 +70,7 @@ test('every digit of a total shows at width 320 and font scale 2', async ({ page
   await page.setViewportSize({ width: 320, height: 1400 });
   await openPreview(page, { seed: seedBreakfast(128.5) });
   await setFontScale(page, 2);
+  await expect(page.getByText('Pancakes')).toHaveCSS('font-size', '30px');
 
   const figures = await page.getByText(/128\.5/).all();
   expect(figures.length).toBeGreaterThanOrEqual(3);

@@ -8,9 +8,11 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
   await page.evaluate((scale) => {
     interface Fiber {
       return: Fiber | null;
-      memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
+      memoizedProps: { maxFontSizeMultiplier?: number } | null;
     }
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input')];
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input'),
+    ];
     for (const element of texts.filter((text) => text.dataset.unscaledStyle !== undefined)) {
       Object.assign(element.style, JSON.parse(element.dataset.unscaledStyle ?? '{}'));
       delete element.dataset.unscaledStyle;
@@ -21,7 +23,7 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$')) ?? '';
       let fiber: Fiber | null = Reflect.get(element, fiberKey);
       let maxScale = 1;
-      for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+      for (let depth = 0; fiber && depth < 6; depth += 1, fiber = fiber.return) {
         maxScale = fiber.memoizedProps?.maxFontSizeMultiplier ?? maxScale;
       }
       const factor = Math.min(scale, maxScale);

@@ -40,7 +40,21 @@ test('acceptance 9: exporting the last 7 days sends a CSV with the specified hea
 
   expect(header).toBe('\uFEFFdate,meal,food,serving,quantity,carbs_g,fiber_g,net_carbs_g,kcal');
   expect(app.services.exporter.sendCsv).toHaveBeenCalledWith(
-    expect.objectContaining({ fileName: 'crumbtrail-2027-01-07-to-2027-01-13.csv' }),
+    expect.objectContaining({
+      fileName: 'crumbtrail-2027-01-07-to-2027-01-13.csv',
+      channel: 'mail',
+    }),
+  );
+});
+
+test('shares the file instead on request', async () => {
+  const { services } = await openExport(seedDays(1));
+
+  await press('Share or save instead');
+  await advanceTime(100);
+
+  expect(services.exporter.sendCsv).toHaveBeenCalledWith(
+    expect.objectContaining({ channel: 'share' }),
   );
 });
 

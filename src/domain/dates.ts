@@ -78,13 +78,15 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   return getRelativeDayName(date, today) ?? formatDateInYear(date, 'EEEE, MMM d', today);
 }
 
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
+
 /** Formats `time` in the 12-hour or 24-hour style of the device's locale. */
 export function formatTime(time: LocalTime): string {
-  return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
+  return TIME_FORMAT.format(new Date(`2000-01-01T${time}:00Z`));
 }
 
 /** Returns the time of a new entry on `date`: the current time today, and null on other days. */

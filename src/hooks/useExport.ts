@@ -6,6 +6,7 @@ import { buildCsv, buildReportHtml, yieldToEventLoop } from '@/db/repositories/e
 import { countEntries, findLoggedRange, type EntryCounts } from '@/db/repositories/journal';
 import type { DateRange } from '@/domain/dates';
 import { formatDateRange, getExportFileName, type ExportFormat } from '@/domain/exportRange';
+import type { ExportChannel } from '@/services/exporter';
 
 import { useDatabaseQuery } from './useDatabase';
 import { useRuntime } from './useRuntime';
@@ -21,7 +22,7 @@ export function useEntryCounts({ from, to }: DateRange): EntryCounts {
 
 interface Export {
   /** Does nothing while an export is running, so a double tap opens one composer. */
-  startExport(): void;
+  startExport(channel: ExportChannel): void;
   isRunning: boolean;
   hasFailed: boolean;
 }
@@ -32,25 +33,26 @@ export function useExport(format: ExportFormat, range: DateRange): Export {
   const navigation = useNavigation();
   const isLocked = useRef(false);
 
-  async function sendFile(): Promise<void> {
+  async function sendFile(channel: ExportChannel): Promise<void> {
     const fileName = getExportFileName(format, range);
     const subject = `Carb diary, ${formatDateRange(range)}`;
     // Lets the button show its spinner first.
     await yieldToEventLoop();
     if (format === 'pdf') {
       const html = buildReportHtml(store.db, range);
-      return services.exporter.sendPdf({ fileName, subject, html });
+      return services.exporter.sendPdf({ fileName, subject, channel, html });
     }
     const contents = await buildCsv(store, range);
-    if (navigation.isFocused()) await services.exporter.sendCsv({ fileName, subject, contents });
+    if (navigation.isFocused())
+      await services.exporter.sendCsv({ fileName, subject, channel, contents });
   }
 
   const { mutate, isPending, isError } = useMutation({ mutationFn: sendFile });
 
-  function startExport(): void {
+  function startExport(channel: ExportChannel): void {
     if (isLocked.current) return;
     isLocked.current = true;
-    mutate(undefined, { onSettled: () => (isLocked.current = false) });
+    mutate(channel, { onSettled: () => (isLocked.current = false) });
   }
 
   return { startExport, isRunning: isPending, hasFailed: isError };

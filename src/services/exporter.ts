@@ -1,17 +1,14 @@
-export interface CsvExport {
+/** `mail` falls back to the share sheet when the phone has no mail account. */
+export type ExportChannel = 'mail' | 'share';
+
+export interface ExportDelivery {
   fileName: string;
   subject: string;
-  contents: string;
+  channel: ExportChannel;
 }
 
-export interface PdfExport {
-  fileName: string;
-  subject: string;
-  html: string;
-}
-
-/** Hands a file to the mail composer, or to the share sheet when there is no mail account. */
+/** Hands a file to the mail composer or the share sheet. */
 export interface Exporter {
-  sendCsv(file: CsvExport): Promise<void>;
-  sendPdf(file: PdfExport): Promise<void>;
+  sendCsv(file: ExportDelivery & { contents: string }): Promise<void>;
+  sendPdf(file: ExportDelivery & { html: string }): Promise<void>;
 }

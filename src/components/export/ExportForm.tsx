@@ -67,7 +67,14 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
             icon="mail-outline"
             isDisabled={problem !== null}
             isBusy={isRunning}
-            onPress={startExport}
+            onPress={() => startExport('mail')}
+          />
+          <Button
+            variant="text"
+            label="Share or save instead"
+            icon="share-outline"
+            isDisabled={problem !== null || isRunning}
+            onPress={() => startExport('share')}
           />
         </View>
       }
@@ -94,10 +101,6 @@ export function ExportForm({ header, loggedRange }: Props): ReactNode {
         value={format}
         onChange={setFormat}
       />
-      <Notice>
-        The file is attached to a new email. If this phone can’t send mail, you can share or save
-        the file instead.
-      </Notice>
     </Screen>
   );
 }

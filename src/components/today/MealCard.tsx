@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -32,6 +32,8 @@ const MEAL_ICONS: Record<Meal, IconName> = {
   snacks: 'nutrition-outline',
 };
 
+/** On a narrower screen the two counts stack, so that the buttons stay beside them. */
+const MIN_INLINE_FIGURES_WIDTH = 375;
 const COLLAPSE = LinearTransition.duration(180);
 
 interface Props {
@@ -50,6 +52,7 @@ export function MealCard({
   settings,
 }: Props): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const { headline } = settings;
   const mealLabel = MEAL_LABELS[slot.meal];
   const totals = getTotals(entries);
@@ -66,34 +69,36 @@ export function MealCard({
     <Animated.View layout={COLLAPSE} testID={`${mealLabel} card`} style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.header}>
-          <IconTile name={MEAL_ICONS[slot.meal]} />
-          <View
-            accessible
-            role="heading"
-            aria-label={`${mealLabel}: ${describeCarbCounts(totals)}`}
-            style={styles.title}
-          >
-            <AppText variant="heading">{mealLabel}</AppText>
-            <View style={styles.figures}>
-              <AppText
-                variant="caption"
-                weight={isEmpty ? 'regular' : 'semibold'}
-                color={isEmpty ? 'textSecondary' : GOAL_COLORS[status].text}
-                isNumeric
-              >
-                {formatProgress(totalGrams, goalGrams)}
-              </AppText>
-              {!isEmpty && (
-                <AppText variant="caption" color="textSecondary" isNumeric>
-                  {formatOtherCount(totals, headline)}
+          <View style={styles.identity}>
+            <IconTile name={MEAL_ICONS[slot.meal]} />
+            <View
+              accessible
+              role="heading"
+              aria-label={`${mealLabel}: ${describeCarbCounts(totals)}`}
+              style={styles.title}
+            >
+              <AppText variant="heading">{mealLabel}</AppText>
+              <View style={width / fontScale >= MIN_INLINE_FIGURES_WIDTH && styles.inlineFigures}>
+                <AppText
+                  variant="caption"
+                  weight={isEmpty ? 'regular' : 'semibold'}
+                  color={isEmpty ? 'textSecondary' : GOAL_COLORS[status].text}
+                  isNumeric
+                >
+                  {formatProgress(totalGrams, goalGrams)}
+                </AppText>
+                {!isEmpty && (
+                  <AppText variant="caption" color="textSecondary" isNumeric>
+                    {formatOtherCount(totals, headline)}
+                  </AppText>
+                )}
+              </View>
+              {status === 'over' && (
+                <AppText variant="caption" weight="semibold" color="danger" isNumeric>
+                  {formatGoalBalance(totalGrams, goalGrams)}
                 </AppText>
               )}
             </View>
-            {status === 'over' && (
-              <AppText variant="caption" weight="semibold" color="danger" isNumeric>
-                {formatGoalBalance(totalGrams, goalGrams)}
-              </AppText>
-            )}
           </View>
           <View style={styles.buttons}>
             {!isEmpty && <MealMenu slot={slot} entries={entries} />}
@@ -148,9 +153,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  title: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, maxWidth: '100%' },
+  title: { flexShrink: 1 },
+  inlineFigures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
   empty: {
     gap: SPACING.sm,

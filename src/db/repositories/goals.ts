@@ -12,13 +12,30 @@ export function listGoalRecords(db: Database): GoalRecord[] {
   return db.select().from(goals).where(whereLive(goals)).orderBy(asc(goals.effectiveDate)).all();
 }
 
-/** Writes a record only for each scope that changes, so that other devices' edits survive. */
-export function saveGoalSet(writer: Writer, goalSet: GoalSet, effectiveDate: LocalDate): void {
-  const currentSet = getGoalSet(listGoalRecords(writer.db), effectiveDate);
-  for (const scope of GOAL_SCOPES) {
-    const { carbs, netCarbs } = goalSet[scope];
-    if (carbs === currentSet[scope].carbs && netCarbs === currentSet[scope].netCarbs) continue;
-    const id = `${effectiveDate}:${scope}`;
-    saveRecord(writer, goals, { id, effectiveDate, scope, carbs, netCarbs });
+/**
+ * Puts `goalSet` in effect from `today` on. It writes only the scopes that change, so that other
+ * devices' edits to the rest survive.
+ */
+export function saveGoalSet(writer: Writer, goalSet: GoalSet, today: LocalDate): void {
+  const records = listGoalRecords(writer.db);
+  // After westward travel, or from a device in another time zone, records can be dated after today.
+  const laterDates = records.map((record) => record.effectiveDate).filter((date) => date > today);
+
+  for (const effectiveDate of new Set([today, ...laterDates])) {
+    const earlierRecords = listGoalRecords(writer.db).filter(
+      (record) => record.effectiveDate <= effectiveDate,
+    );
+    const currentSet = getGoalSet(earlierRecords, effectiveDate);
+    for (const scope of GOAL_SCOPES) {
+      const { carbs, netCarbs } = goalSet[scope];
+      if (carbs === currentSet[scope].carbs && netCarbs === currentSet[scope].netCarbs) continue;
+      saveRecord(writer, goals, {
+        id: `${effectiveDate}:${scope}`,
+        effectiveDate,
+        scope,
+        carbs,
+        netCarbs,
+      });
+    }
   }
 }

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { REPORT_PAGE_MARGIN } from '@/domain/reportStyles';
 
-import type { Exporter } from '../exporter';
+import type { ExportDelivery, Exporter } from '../exporter';
 
 /** How long an Android app that received a file may still need to read it. */
 const FILE_RETENTION_MS = 60 * 60 * 1000;
@@ -38,9 +38,13 @@ async function composeMail(file: File, subject: string): Promise<boolean> {
   }
 }
 
-async function sendFile(file: File, subject: string, type: SharingOptions): Promise<void> {
+async function sendFile(
+  file: File,
+  { subject, channel }: ExportDelivery,
+  type: SharingOptions,
+): Promise<void> {
   try {
-    const isComposed = await composeMail(file, subject);
+    const isComposed = channel === 'mail' && (await composeMail(file, subject));
     if (!isComposed) await shareAsync(file.uri, { ...type, dialogTitle: subject });
   } finally {
     // iOS has finished with the file by now. An Android app may read it after it has returned.
@@ -49,13 +53,13 @@ async function sendFile(file: File, subject: string, type: SharingOptions): Prom
 }
 
 export const deviceExporter: Exporter = {
-  async sendCsv({ fileName, subject, contents }) {
-    const file = prepareFile(fileName);
+  async sendCsv({ contents, ...delivery }) {
+    const file = prepareFile(delivery.fileName);
     file.write(contents);
-    await sendFile(file, subject, CSV_TYPE);
+    await sendFile(file, delivery, CSV_TYPE);
   },
-  async sendPdf({ fileName, subject, html }) {
-    const file = prepareFile(fileName);
+  async sendPdf({ html, ...delivery }) {
+    const file = prepareFile(delivery.fileName);
     const margin = REPORT_PAGE_MARGIN;
     const { uri } = await printToFileAsync({
       html,
@@ -65,6 +69,6 @@ export const deviceExporter: Exporter = {
     });
     // The printed file has a random name, which the recipient would see.
     await new File(uri).move(file, { overwrite: true });
-    await sendFile(file, subject, PDF_TYPE);
+    await sendFile(file, delivery, PDF_TYPE);
   },
 };

@@ -15,8 +15,9 @@ jest.mock('expo-mail-composer', () => ({
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const CSV = { fileName: 'diary.csv', subject: 'Carb diary', contents: 'food\r\nCrème\r\n' };
-const PDF = { fileName: 'diary.pdf', subject: 'Carb diary', html: '<h1>Carb diary</h1>' };
+const DELIVERY = { subject: 'Carb diary', channel: 'mail' } as const;
+const CSV = { ...DELIVERY, fileName: 'diary.csv', contents: 'food\r\nCrème\r\n' };
+const PDF = { ...DELIVERY, fileName: 'diary.pdf', html: '<h1>Carb diary</h1>' };
 const HOUR_MS = 60 * 60 * 1000;
 
 const exportDirectory = new Directory(Paths.cache, 'exports');
@@ -53,6 +54,13 @@ test('cancelling the mail opens no share sheet', async () => {
   await deviceExporter.sendCsv(CSV);
 
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('the share channel opens the share sheet although mail is available', async () => {
+  await deviceExporter.sendCsv({ ...CSV, channel: 'share' });
+
+  expect(composeAsync).not.toHaveBeenCalled();
+  expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
 test('without mail, the share sheet opens with the type of the file', async () => {
