@@ -12,12 +12,23 @@ import {
   test,
   type Credentials,
 } from './syncFixtures';
-import { buildEntry, submitSignIn } from './webViewFixtures';
+import { buildEntry, submitSignIn, type TestAccount } from './webViewFixtures';
 
 async function signInAndOpenToday(phone: Page, credentials: Credentials) {
   await signInFromSettings(phone, credentials);
   await expectHeading(phone, 'Up to date');
   await tap(phone, 'Back', 'Today tab');
+}
+
+/** Opens Today on two phones that share one entry. */
+async function openPhonesWithApple(openPhone: () => Promise<Page>, account: TestAccount) {
+  await account.push([buildEntry({ date: PREVIEW_DATE })]);
+  const phones = [await openPhone(), await openPhone()] as const;
+  for (const phone of phones) {
+    await signInAndOpenToday(phone, account);
+    await expect(getByLabel(phone, /^Apple, /)).toBeVisible();
+  }
+  return phones;
 }
 
 async function deleteEntry(phone: Page, name: RegExp) {
@@ -53,11 +64,7 @@ test('acceptance 11: an entry deleted on device A disappears on device B', async
   openPhone,
   account,
 }) => {
-  await account.push([buildEntry({ date: PREVIEW_DATE })]);
-  const [phoneA, phoneB] = [await openPhone(), await openPhone()];
-  await signInAndOpenToday(phoneA, account);
-  await signInAndOpenToday(phoneB, account);
-  await expect(getByLabel(phoneB, /^Apple, /)).toBeVisible();
+  const [phoneA, phoneB] = await openPhonesWithApple(openPhone, account);
 
   await deleteEntry(phoneA, /^Apple, /);
   await expect(getByLabel(phoneB, /^Apple, /)).toBeHidden();
@@ -67,10 +74,7 @@ test('acceptance 12: offline it waits for a connection, and then syncs without a
   openPhone,
   account,
 }) => {
-  await account.push([buildEntry({ date: PREVIEW_DATE })]);
-  const [phoneA, phoneB] = [await openPhone(), await openPhone()];
-  await signInAndOpenToday(phoneA, account);
-  await signInAndOpenToday(phoneB, account);
+  const [phoneA, phoneB] = await openPhonesWithApple(openPhone, account);
 
   await phoneA.context().setOffline(true);
   await deleteEntry(phoneA, /^Apple, /);

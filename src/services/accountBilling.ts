@@ -15,7 +15,7 @@ export function createAccountBilling(api: ApiClient, sessionStore: SessionStore)
     restore: getEntitlement,
     async buy() {
       throw new BillingError(
-        'The add-on isn’t sold in this version of the app, and you haven’t been charged. If your account already has it, sign in or tap Restore purchase.',
+        'The add-on isn’t sold in this version. If your account has it, tap Restore purchase.',
       );
     },
   };

@@ -15,7 +15,7 @@ import { rejectOnTimeout } from './timing';
 export const BILLING_TIMEOUT_MS = 30_000;
 
 const TIMEOUT_MESSAGE =
-  'The store isn’t answering. If the purchase goes through, sync unlocks by itself. Otherwise, try again.';
+  'The store isn’t answering. If a purchase goes through, sync unlocks by itself.';
 const STORE_FAILURE_MESSAGE = 'Couldn’t reach the store. Check your connection and try again.';
 const REFUSAL_MESSAGE = 'The purchase wasn’t completed, and you haven’t been charged.';
 

@@ -21,22 +21,13 @@ export function PurchaseScreen({ title, view }: { title: string; view: SyncView 
     <Screen
       header={<ScreenHeader title={title} navigation="back" />}
       footer={
-        <>
-          <SubmitFooter
-            label={purchaseRequest === 'buy' ? 'Waiting for the store…' : 'Buy'}
-            onPress={() => void sync.requestPurchase('buy')}
-            isBusy={purchaseRequest === 'buy'}
-            isDisabled={purchaseRequest !== null}
-            error={purchaseError}
-          />
-          <Button
-            variant="text"
-            label="Restore purchase"
-            onPress={() => void sync.requestPurchase('restore')}
-            isBusy={purchaseRequest === 'restore'}
-            isDisabled={purchaseRequest !== null}
-          />
-        </>
+        <SubmitFooter
+          label={purchaseRequest === 'buy' ? 'Waiting for the store…' : 'Buy'}
+          onPress={() => void sync.requestPurchase('buy')}
+          isBusy={purchaseRequest === 'buy'}
+          isDisabled={purchaseRequest !== null}
+          error={purchaseError}
+        />
       }
     >
       <StatusHero {...describeStatus(view)} />
@@ -70,6 +61,13 @@ export function PurchaseScreen({ title, view }: { title: string; view: SyncView 
           />
         )}
       </RowCard>
+      <Button
+        variant="secondary"
+        label="Restore purchase"
+        onPress={() => void sync.requestPurchase('restore')}
+        isBusy={purchaseRequest === 'restore'}
+        isDisabled={purchaseRequest !== null}
+      />
       {account && <AccountActions view={view} />}
     </Screen>
   );

@@ -83,6 +83,18 @@ test('the later of two offline edits wins although it uploads first', async () =
   expect([getQuantity(phone, id), getQuantity(tablet, id)]).toEqual([3, 3]);
 });
 
+test('of two edits with the same updatedAt, the one that uploads first wins on both devices', async () => {
+  const id = phone.logEntry('Apple');
+  await waitForSync();
+  await setOnline(false, phone, tablet);
+  setQuantity(phone, id, 2);
+  setQuantity(tablet, id, 3);
+  await setOnline(true, tablet);
+  await setOnline(true, phone);
+
+  expect([getQuantity(phone, id), getQuantity(tablet, id)]).toEqual([3, 3]);
+});
+
 test('an edit wins over the version it saw from a clock that is a day ahead', async () => {
   phone.clockOffsetMs = DAY_MS;
   const id = phone.logEntry('Apple');
