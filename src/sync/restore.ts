@@ -103,11 +103,19 @@ function applyBackup(
   }));
 }
 
+/** An open question sends no other request, so this one notices an ended session or add-on. */
+async function verifyAccess({ api, state }: SyncContext, session: ActiveSession): Promise<void> {
+  const entitlement = await api.getEntitlement(session);
+  assertSessionActive(session);
+  state.setState({ entitlement });
+}
+
 /** If a restore is needed, downloads the backup and then applies it or asks Merge or Replace. */
 export async function advanceRestore(context: SyncContext, session: ActiveSession): Promise<void> {
   const { state, connection } = context;
   const { step } = state.getState().restore;
-  if (step !== 'idle' && step !== 'downloading') return;
+  if (step === 'choosing') return verifyAccess(context, session);
+  if (step === 'applying' || step === 'done') return;
   if (!isRestoreNeeded(context, session)) return discardRestore(context);
   try {
     const cursor = await downloadBackup(context, session);

@@ -24,6 +24,11 @@ export default function RestoreRoute(): ReactNode {
     return sync.cancelRestore;
   }, [sync]);
 
+  // A finished restore's result ends with its session, so the next sign-in here restores again.
+  useEffect(() => {
+    if (session === null) sync.requestRestore();
+  }, [sync, session]);
+
   // A restored diary has its own goals, so it skips the plan. Without a backup, the user picks one.
   useEffect(() => {
     if (!isFirstLaunch || restore.step !== 'done' || !restore.summary.hasBackupRecords) return;

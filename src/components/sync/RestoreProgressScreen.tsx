@@ -54,11 +54,6 @@ export function RestoreProgressScreen({ title, view }: Props): ReactNode {
   const isDone = restore.step === 'done';
   const hasFailed = !isDone && failure !== null;
 
-  function switchAccount(): void {
-    void sync.signOut();
-    sync.requestRestore();
-  }
-
   function renderFooter(): ReactNode {
     if (isDone) return <Button label="Done" onPress={goBack} />;
     return (
@@ -81,7 +76,7 @@ export function RestoreProgressScreen({ title, view }: Props): ReactNode {
         )}
       </RowCard>
       {isDone && !restore.summary.hasBackupRecords && (
-        <Button variant="text" label="Try another account" onPress={switchAccount} />
+        <Button variant="text" label="Try another account" onPress={() => void sync.signOut()} />
       )}
     </Screen>
   );

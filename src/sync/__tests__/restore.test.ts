@@ -148,6 +148,13 @@ describe('with a diary on both sides', () => {
     expect(newPhone.listEntryNames()).toEqual(['Apple']);
   });
 
+  test('an ended session withdraws the question', async () => {
+    server.endAllSessions();
+    await waitForSync();
+
+    expect(newPhone.getStatus()).toBe('sessionEnded');
+  });
+
   test('signing out withdraws the question and keeps the diary', async () => {
     await newPhone.engine.signOut();
     await newPhone.chooseRestoreMode('replace');
