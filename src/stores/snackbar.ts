@@ -26,3 +26,10 @@ export function showSnackbar(message: SnackbarMessage): void {
     message.onUndo ? `${message.text}. Undo is available.` : message.text,
   );
 }
+
+/** Runs the undo of the current message, once. */
+export function undoLastAction(): void {
+  const { message } = useSnackbar.getState();
+  dismissSnackbar();
+  message?.onUndo?.();
+}

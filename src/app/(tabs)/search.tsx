@@ -42,7 +42,12 @@ export default function SearchRoute(): ReactNode {
       meal={meal}
       onAdd={addAmounts}
       header={
-        <DiarySearchHeader slot={{ date, meal }} totalGrams={totalGrams} goalGrams={goalGrams} />
+        <DiarySearchHeader
+          entries={day.entries}
+          slot={{ date, meal }}
+          totalGrams={totalGrams}
+          goalGrams={goalGrams}
+        />
       }
       footer={
         entries.length > 0 && (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PERIOD_OPTIONS, type Period } from '@/components/journal/periods';
-import { RadioCards } from '@/components/settings/RadioCards';
+import { RadioCards } from '@/components/ui/RadioCards';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';

@@ -10,10 +10,13 @@ import { formatCount } from '@/domain/numbers';
 import { getNutrition, getTotals, type CarbCounts, type Headline } from '@/domain/nutrition';
 import { formatAmount } from '@/domain/portionText';
 import type { Settings } from '@/domain/settings';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SPACING } from '@/theme/tokens';
 
 import { FoodTile, type TileKind } from './FoodTile';
 
+/** On a narrower screen the name needs the tile's space. */
+const MIN_TILE_WIDTH = 340;
 /** Matches the spaces at which a line must not break: before a unit or a separator. */
 const SPACE_BEFORE_UNIT = / (?=(g|ml|fl|oz)\b|·)/g;
 
@@ -74,11 +77,12 @@ interface Props extends SummaryProps {
 
 /** A tappable row of a list of foods or presets. */
 export function FoodRow({ summary, isFavorite, tile, trailing, onPress }: Props): ReactNode {
+  const isNarrow = useIsNarrow(MIN_TILE_WIDTH);
   const accessibilityLabel = `${describeSummary(summary)}${isFavorite ? ', favorite' : ''}`;
   return (
     <View style={styles.row}>
       <TouchableRow accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.target}>
-        {tile && <FoodTile kind={tile} />}
+        {tile && !isNarrow && <FoodTile kind={tile} />}
         <FoodSummaryView summary={summary} isFavorite={isFavorite} />
       </TouchableRow>
       {trailing && <View style={styles.trailing}>{trailing}</View>}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RadioCards } from '@/components/settings/RadioCards';
+import { RadioCards } from '@/components/ui/RadioCards';
 import { Notice } from '@/components/ui/Notice';
 import type { Plan } from '@/domain/plans';
 

@@ -3,25 +3,44 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { IconButton } from '@/components/ui/IconButton';
+import { RadioCards, type RadioOption } from '@/components/ui/RadioCards';
 import { Sheet } from '@/components/ui/Sheet';
 import { TitleButton } from '@/components/ui/TitleButton';
 import { formatRelativeDate } from '@/domain/dates';
-import type { MealSlot } from '@/domain/diary';
+import { filterByMeal, type Entry, type MealSlot } from '@/domain/diary';
 import { formatGoalBalance } from '@/domain/goals';
-import { MEAL_LABELS, MEAL_OPTIONS, type Meal } from '@/domain/meals';
+import { MEAL_LABELS, MEALS, type Meal } from '@/domain/meals';
+import { formatCount } from '@/domain/numbers';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 import { selectSearchMeal } from '@/stores/diaryView';
 import { SPACING } from '@/theme/tokens';
 
+const MIN_QUICK_ADD_LABEL_WIDTH = 375;
+
+function listMealOptions(entries: Entry[]): RadioOption<Meal>[] {
+  return MEALS.map((meal) => {
+    const subtitle = `${formatCount(filterByMeal(entries, meal).length, 'food')} logged`;
+    return { value: meal, title: MEAL_LABELS[meal], subtitle };
+  });
+}
+
+function openQuickAdd(): void {
+  router.navigate('/quick-add');
+}
+
 interface Props {
   slot: MealSlot;
+  /** The entries of the whole day. */
+  entries: Entry[];
   totalGrams: number;
   goalGrams: number;
 }
 
-export function DiarySearchHeader({ slot, totalGrams, goalGrams }: Props): ReactNode {
+export function DiarySearchHeader({ slot, entries, totalGrams, goalGrams }: Props): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow(MIN_QUICK_ADD_LABEL_WIDTH);
   const [isMealSheetOpen, setIsMealSheetOpen] = useState(false);
   const title = `Add to ${MEAL_LABELS[slot.meal]}`;
   const balance = goalGrams > 0 ? ` · ${formatGoalBalance(totalGrams, goalGrams)}` : '';
@@ -47,18 +66,17 @@ export function DiarySearchHeader({ slot, totalGrams, goalGrams }: Props): React
         onPress={openMealSheet}
       />
       <View>
-        <Button
-          variant="pill"
-          icon="flash-outline"
-          label="Quick add"
-          onPress={() => router.navigate('/quick-add')}
-        />
+        {isNarrow ? (
+          <IconButton icon="flash-outline" accessibilityLabel="Quick add" onPress={openQuickAdd} />
+        ) : (
+          <Button variant="pill" icon="flash-outline" label="Quick add" onPress={openQuickAdd} />
+        )}
       </View>
       {isMealSheetOpen && (
         <Sheet title="Add to" onClose={() => setIsMealSheetOpen(false)}>
-          <SegmentedControl
+          <RadioCards<Meal>
             label="Meal"
-            options={MEAL_OPTIONS}
+            options={listMealOptions(entries)}
             value={slot.meal}
             onChange={selectMeal}
           />
@@ -69,5 +87,5 @@ export function DiarySearchHeader({ slot, totalGrams, goalGrams }: Props): React
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

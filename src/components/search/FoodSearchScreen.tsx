@@ -101,6 +101,7 @@ export function FoodSearchScreen({ header, footer, target, meal, onAdd }: Props)
   return (
     <Screen
       hasOwnList
+      hasUndoInFooter={!!footer}
       footer={footer}
       header={
         <>

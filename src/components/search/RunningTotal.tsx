@@ -10,6 +10,7 @@ import { formatCount } from '@/domain/numbers';
 import { getHeadlineCount, getTotals } from '@/domain/nutrition';
 import { formatProgress } from '@/domain/totalsText';
 import { useSettings } from '@/hooks/useSettings';
+import { undoLastAction, useSnackbar } from '@/stores/snackbar';
 import { GOAL_COLORS } from '@/theme/goalColors';
 import { SPACING } from '@/theme/tokens';
 
@@ -20,9 +21,13 @@ interface Props {
   onDone(): void;
 }
 
-/** The footer of Search: what the meal or preset holds so far, and Done. */
+/**
+ * The footer of Search: what the meal or preset holds so far, and Done. It also holds the undo,
+ * because a snackbar would cover half of the results that fit above the keyboard.
+ */
 export function RunningTotal({ name, amounts, goalGrams, onDone }: Props): ReactNode {
   const { headline } = useSettings();
+  const undoMessage = useSnackbar(({ message }) => (message?.onUndo ? message : null));
   const totals = getTotals(amounts);
   const totalGrams = getHeadlineCount(totals, headline);
   const progress = formatProgress(totalGrams, goalGrams);
@@ -42,10 +47,12 @@ export function RunningTotal({ name, amounts, goalGrams, onDone }: Props): React
         >
           {progress}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`${name} · ${formatCount(amounts.length, 'food')} · ${formatOtherCount(totals, headline)}`}
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {undoMessage?.text ??
+            `${name} · ${formatCount(amounts.length, 'food')} · ${formatOtherCount(totals, headline)}`}
         </AppText>
       </View>
+      {undoMessage && <Button variant="text" label="Undo" onPress={undoLastAction} />}
       <View style={styles.done}>
         <Button label="Done" onPress={onDone} />
       </View>
@@ -54,7 +61,7 @@ export function RunningTotal({ name, amounts, goalGrams, onDone }: Props): React
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  bar: { flexDirection: 'row', alignItems: 'center' },
   total: { flex: 1, marginLeft: SPACING.xs },
-  done: { minWidth: 104 },
+  done: { minWidth: 88, marginLeft: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { getMaxFontScale } from '@/components/ui/AppText';
+import { MAX_FONT_SCALES } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { createStylesHook, useTheme } from '@/theme/ThemeProvider';
@@ -24,7 +24,7 @@ export function SearchField({ onScanPress, ...inputProps }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={getMaxFontScale('large')}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.large}
         {...inputProps}
         style={styles.input}
       />

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { AppText, getMaxFontScale } from '@/components/ui/AppText';
+import { AppText, MAX_FONT_SCALES } from '@/components/ui/AppText';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -58,7 +58,7 @@ export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactN
           inputMode="decimal"
           autoFocus={autoFocus}
           selectTextOnFocus
-          maxFontSizeMultiplier={getMaxFontScale('title')}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.title}
           {...inputProps}
           style={[styles.input, form.error !== undefined && styles.invalidInput]}
         />

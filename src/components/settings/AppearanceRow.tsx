@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeviceSettings, type Appearance } from '@/stores/deviceSettings';
 
-import { RadioCards, type RadioOption } from './RadioCards';
+import { RadioCards, type RadioOption } from '@/components/ui/RadioCards';
 
 const OPTIONS: RadioOption<Appearance>[] = [
   { value: 'system', title: 'Match system', subtitle: 'Follows your phone’s setting' },

@@ -10,9 +10,12 @@ import {
   shiftDate,
   type LocalDate,
 } from '@/domain/dates';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/hooks/useRuntime';
 import { selectDate } from '@/stores/diaryView';
 import { SPACING } from '@/theme/tokens';
+
+const MIN_FULL_DATE_WIDTH = 375;
 
 interface Props {
   date: LocalDate;
@@ -23,8 +26,9 @@ export function DateSwitcher({ date, today }: Props): ReactNode {
   const { DateTimeDialog } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const relativeName = getRelativeDayName(date, today);
+  const weekdayPattern = useIsNarrow(MIN_FULL_DATE_WIDTH) ? 'EEE, MMM d' : 'EEEE, MMMM d';
   const title = relativeName ?? formatDate(date, 'EEEE');
-  const subtitle = formatDateInYear(date, relativeName ? 'EEEE, MMMM d' : 'MMMM d', today);
+  const subtitle = formatDateInYear(date, relativeName ? weekdayPattern : 'MMMM d', today);
 
   function pickDate(pickedDate: LocalDate): void {
     setIsPickerOpen(false);
@@ -73,6 +77,6 @@ export function DateSwitcher({ date, today }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
 });

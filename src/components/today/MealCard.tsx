@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +16,7 @@ import { MEAL_LABELS, type Meal } from '@/domain/meals';
 import { getHeadlineCount, getTotals } from '@/domain/nutrition';
 import type { Settings } from '@/domain/settings';
 import { formatProgress } from '@/domain/totalsText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { startSearchSession } from '@/stores/diaryView';
 import { GOAL_COLORS } from '@/theme/goalColors';
 import { createStylesHook } from '@/theme/ThemeProvider';
@@ -52,7 +53,7 @@ export function MealCard({
   settings,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_INLINE_FIGURES_WIDTH);
   const { headline } = settings;
   const mealLabel = MEAL_LABELS[slot.meal];
   const totals = getTotals(entries);
@@ -78,7 +79,7 @@ export function MealCard({
               style={styles.title}
             >
               <AppText variant="heading">{mealLabel}</AppText>
-              <View style={width / fontScale >= MIN_INLINE_FIGURES_WIDTH && styles.inlineFigures}>
+              <View style={!isNarrow && styles.inlineFigures}>
                 <AppText
                   variant="caption"
                   weight={isEmpty ? 'regular' : 'semibold'}

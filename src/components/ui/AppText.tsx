@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
@@ -16,9 +16,17 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Text that is already large scales less, as it does in the system's own text styles. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return variantStyles[variant].fontSize > 20 ? 1.3 : 2;
-}
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  hero: 1.3,
+  title: 1.3,
+  heading: 1.6,
+  large: 2,
+  body: 2,
+  caption: 2,
+};
+
+/** A further limit for text in bars that do not scroll, which would otherwise fill the screen. */
+export const FontScaleLimit = createContext(Infinity);
 
 /** The app's only text component. A nested one needs the same `variant` as its parent. */
 export function AppText(props: AppTextProps): ReactNode {
@@ -26,7 +34,7 @@ export function AppText(props: AppTextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant], use(FontScaleLimit))}
       {...textProps}
       style={[
         variantStyles[variant],

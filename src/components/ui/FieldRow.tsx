@@ -1,14 +1,18 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SPACING } from '@/theme/tokens';
 
-/** Lays out text fields side by side, in equal columns. */
+const MIN_ROW_WIDTH = 330;
+
+/** Lays out text fields side by side, in equal columns, where there is room. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrow(MIN_ROW_WIDTH);
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.stack : styles.row}>
       {Children.map(children, (field) => (
-        <View style={styles.column}>{field}</View>
+        <View style={!isNarrow && styles.column}>{field}</View>
       ))}
     </View>
   );
@@ -16,5 +20,6 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
+  stack: { gap: SPACING.md },
   column: { flex: 1 },
 });

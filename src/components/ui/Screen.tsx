@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 
+import { FontScaleLimit } from './AppText';
 import { Snackbar } from './Snackbar';
 
 /** Keeps the error message below a focused field visible as well. */
 const FOCUSED_FIELD_MARGIN = 56;
+const BAR_FONT_SCALE_LIMIT = 1.4;
 
 interface Props {
   /** Stays above the scrolling content. */
@@ -20,11 +22,19 @@ interface Props {
   footer?: ReactNode;
   /** Set when `children` is a list that scrolls itself; give it `screenStyles.listContent`. */
   hasOwnList?: boolean;
+  /** Set when `footer` offers the snackbar's undo itself. */
+  hasUndoInFooter?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every route: safe areas, content width, keyboard avoidance and the snackbar. */
-export function Screen({ header, footer, hasOwnList = false, children }: Props): ReactNode {
+export function Screen({
+  header,
+  footer,
+  hasOwnList = false,
+  hasUndoInFooter = false,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -34,7 +44,11 @@ export function Screen({ header, footer, hasOwnList = false, children }: Props):
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + SPACING.md, paddingBottom }]}>
-      {header && <View style={[screenStyles.column, styles.header]}>{header}</View>}
+      {header && (
+        <View style={[screenStyles.column, styles.header]}>
+          <FontScaleLimit value={BAR_FONT_SCALE_LIMIT}>{header}</FontScaleLimit>
+        </View>
+      )}
       {hasOwnList ? (
         <View style={styles.body}>{children}</View>
       ) : (
@@ -48,19 +62,21 @@ export function Screen({ header, footer, hasOwnList = false, children }: Props):
         </KeyboardAwareScrollView>
       )}
       <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-        {isFocused && (
-          <View style={screenStyles.column}>
-            <Snackbar />
-          </View>
-        )}
-        {footer && (
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
-          >
-            <View style={[screenStyles.column, styles.footerContent]}>{footer}</View>
-          </View>
-        )}
+        <FontScaleLimit value={BAR_FONT_SCALE_LIMIT}>
+          {isFocused && (
+            <View style={screenStyles.column}>
+              <Snackbar isUndoShownElsewhere={hasUndoInFooter} />
+            </View>
+          )}
+          {footer && (
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={styles.footer}
+            >
+              <View style={[screenStyles.column, styles.footerContent]}>{footer}</View>
+            </View>
+          )}
+        </FontScaleLimit>
       </KeyboardStickyView>
     </View>
   );

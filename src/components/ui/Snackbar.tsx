@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { dismissSnackbar, useSnackbar } from '@/stores/snackbar';
+import { undoLastAction, useSnackbar } from '@/stores/snackbar';
 import { createStylesHook } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
@@ -9,15 +9,10 @@ import { AppText } from './AppText';
 import { TouchableRow } from './Touchable';
 
 /** Shows the message of `showSnackbar`. The focused `Screen` renders it above its footer. */
-export function Snackbar(): ReactNode {
+export function Snackbar({ isUndoShownElsewhere }: { isUndoShownElsewhere: boolean }): ReactNode {
   const styles = useStyles();
   const message = useSnackbar((state) => state.message);
-  if (message === null) return null;
-
-  function undoAction(): void {
-    dismissSnackbar();
-    message?.onUndo?.();
-  }
+  if (message === null || (message.onUndo && isUndoShownElsewhere)) return null;
 
   return (
     <Animated.View entering={FadeInDown.duration(150)} role="status" style={styles.snackbar}>
@@ -25,7 +20,7 @@ export function Snackbar(): ReactNode {
         {message.text}
       </AppText>
       {message.onUndo && (
-        <TouchableRow accessibilityLabel="Undo" onPress={undoAction} style={styles.action}>
+        <TouchableRow accessibilityLabel="Undo" onPress={undoLastAction} style={styles.action}>
           <AppText weight="bold" color="background">
             Undo
           </AppText>

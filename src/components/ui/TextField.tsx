@@ -4,7 +4,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { createStylesHook, useTheme } from '@/theme/ThemeProvider';
 import { FONTS, RADIUS, SPACING } from '@/theme/tokens';
 
-import { AppText, getMaxFontScale } from './AppText';
+import { AppText, MAX_FONT_SCALES } from './AppText';
 import { ErrorText } from './ErrorText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -34,7 +34,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           inputMode={isNumeric ? 'decimal' : undefined}
           selectTextOnFocus={isNumeric}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={getMaxFontScale('large')}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.large}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -49,7 +49,7 @@ export function TitleButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flex: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   subtitleText: { flexShrink: 1 },
 });

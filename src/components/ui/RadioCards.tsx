@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { TouchableRow } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TouchableRow } from './Touchable';
 
 export interface RadioOption<Value> {
   value: Value;
