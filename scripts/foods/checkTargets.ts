@@ -10,7 +10,7 @@ export interface CheckResult {
 const MIN_COUNTS = { foodCount: 450_000, brandCount: 20_000, restaurantCount: 500 };
 const MAX_SIZE_BYTES = 90_000_000;
 /** The share of each set in `relevance/` that must pass. */
-const MIN_PASS_RATES = { regression: 1, core: 0.95, extended: 0.95 };
+const MIN_PASS_RATES = { regression: 1, core: 0.95, extended: 0.95, heldOut: 0.95 };
 
 const HOSTILE_QUERIES = ['"', '*', 'AND', 'NEAR(', '🍎', 'a '.repeat(5000), 'x'.repeat(10_000)];
 /** A can of Diet Coke as UPC-E, UPC-A, EAN-13 and GTIN-14. */

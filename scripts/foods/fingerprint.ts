@@ -9,7 +9,12 @@ import { FOOD_CATEGORIES } from '@/domain/food';
 
 const BUILD_DIRECTORIES = ['.', 'curation', 'sources', 'text'];
 /** The app's modules whose output the file stores. */
-const SHARED_MODULES = ['../../src/catalog/format.ts', '../../src/domain/searchText.ts'];
+const SHARED_MODULES = [
+  'catalog/format',
+  'catalog/parseName',
+  'domain/searchText',
+  'domain/searchTextSynonyms',
+].map((name) => `../../src/${name}.ts`);
 
 /** Hashes the code and curation that determine the catalog's content. */
 export function computeFingerprint(): string {

@@ -13,6 +13,16 @@ export interface SourceNutrients extends Omit<Nutrients, 'carbs'> {
   sugars: number | null;
 }
 
+export const UNKNOWN_NUTRIENTS: Readonly<SourceNutrients> = {
+  carbs: null,
+  fiber: null,
+  sugars: null,
+  sugarAlcohol: null,
+  kcal: null,
+  protein: null,
+  fat: null,
+};
+
 /** A food between its importer and the catalog file. */
 export interface SourceFood {
   dataset: DatasetPrefix;

@@ -61,8 +61,9 @@ export async function readVocabulary(
   const vendorTokensByWord = new Map<string, string[]>();
   for (const { phrase, tokens } of phrases) {
     for (const token of tokens.filter((candidate) => vendorTokens.includes(candidate))) {
-      for (const word of phrase)
+      for (const word of phrase) {
         vendorTokensByWord.set(word, [...(vendorTokensByWord.get(word) ?? []), token]);
+      }
     }
   }
   return {

@@ -147,8 +147,9 @@ function matchesTerm(term: QueryTerm, tokens: string[]): boolean {
 }
 
 /**
- * Returns a predicate over the output of `createSearchTokens` that matches as the catalog's index
- * does. A blank query matches everything; a query of only symbols matches nothing.
+ * Returns a predicate over the output of `createSearchTokens` that matches words as the catalog's
+ * index does, except that every term is required. A blank query matches everything;
+ * a query of only symbols matches nothing.
  */
 export function createQueryMatcher(query: string): (tokens: string[]) => boolean {
   if (query.trim() === '') return () => true;

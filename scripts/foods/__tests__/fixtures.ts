@@ -4,7 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { importSource } from '../buildCatalog';
-import type { Importer, SourceFood, SourceNutrients } from '../sourceFood';
+import {
+  UNKNOWN_NUTRIENTS,
+  type Importer,
+  type SourceFood,
+  type SourceNutrients,
+} from '../sourceFood';
 
 const temporaryDirectories: string[] = [];
 
@@ -23,14 +28,6 @@ let lastSourceId = 0;
 export function createSourceFood(
   overrides: Partial<Omit<SourceFood, 'nutrients'>> & { nutrients?: Partial<SourceNutrients> } = {},
 ): SourceFood {
-  const unknownNutrients = {
-    fiber: null,
-    sugars: null,
-    sugarAlcohol: null,
-    kcal: null,
-    protein: null,
-    fat: null,
-  };
   return {
     dataset: 'fdc',
     sourceId: ++lastSourceId,
@@ -40,7 +37,7 @@ export function createSourceFood(
     basis: 'mass',
     servings: [{ label: '1 piece', grams: 50, isVolume: false }],
     ...overrides,
-    nutrients: { carbs: 20, ...unknownNutrients, ...overrides.nutrients },
+    nutrients: { ...UNKNOWN_NUTRIENTS, carbs: 20, ...overrides.nutrients },
   };
 }
 

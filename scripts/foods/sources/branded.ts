@@ -9,7 +9,14 @@ import { parseAmount, parseSourceId, readCsvRows, readCurationTable, type Row } 
 import { openZipEntry } from '../readZip';
 import { createLabelServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';
-import type { Importer, RejectRow, SourceFood, SourceNutrients, Vendor } from '../sourceFood';
+import {
+  UNKNOWN_NUTRIENTS,
+  type Importer,
+  type RejectRow,
+  type SourceFood,
+  type SourceNutrients,
+  type Vendor,
+} from '../sourceFood';
 import { tidyText } from '../text/casing';
 import { createProductName } from '../text/productName';
 import { createServingLabel } from '../text/servingLabel';
@@ -171,15 +178,7 @@ function createFood(
     category: categorize(product.sourceCategory, name),
     basis,
     servings: servingSize ? [createLabelServing(servingLabel, servingSize, basis)] : [],
-    nutrients: {
-      carbs: null,
-      fiber: null,
-      sugars: null,
-      sugarAlcohol: null,
-      kcal: null,
-      protein: null,
-      fat: null,
-    },
+    nutrients: { ...UNKNOWN_NUTRIENTS },
     hasUnlistedSugarAlcohols: product.namesSugarAlcohol,
     mayContainAlcohol: product.namesAlcohol,
     barcodes: gtin === null ? [] : [gtin],

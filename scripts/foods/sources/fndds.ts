@@ -79,16 +79,14 @@ function parseDescription(description: string): Pick<SourceFood, 'name' | 'vendo
   return chain ? { name: item, vendor: chain } : { name, vendor: null };
 }
 
-/** Says what the name alone would hide. */
-function createDetail(description: string, descriptions: Set<string>): string | undefined {
-  if (/^Hot dog(,|$)/.test(description)) return 'Without bun';
+/** Returns a name's ending for the starch that a description leaves out although users expect it. */
+function findOmission(description: string, descriptions: Set<string>): string {
+  if (/^Hot dog(,|$)/.test(description)) return ' (without bun)';
   // That "Burrito bowl, chicken" has no rice shows only in "Burrito bowl, chicken, with rice".
   const hasRiceVariant = [', with rice', ' and rice'].some((ending) =>
     descriptions.has(description + ending),
   );
-  if (hasRiceVariant) return 'Without rice';
-  // "Fish, cod, NFS" has carbs because it stands for breaded cod too.
-  return description.search(UNSPECIFIED) >= 0 ? 'Unspecified type or preparation' : undefined;
+  return hasRiceVariant ? ' (without rice)' : '';
 }
 
 function getPriorAdjustment(description: string, categoryNumber: string): number {
@@ -124,8 +122,10 @@ async function importFoods(dataDirectory: string): Promise<SourceFood[]> {
     return applyEverydayDish({
       dataset: 'fndds',
       sourceId: parseSourceId(getCode(row)),
-      ...naming,
-      detail: createDetail(description, descriptions),
+      vendor: naming.vendor,
+      name: naming.name + findOmission(description, descriptions),
+      // "Fish, cod, NFS" has carbs because it stands for breaded cod too.
+      detail: description.search(UNSPECIFIED) >= 0 ? 'Unspecified type or preparation' : undefined,
       category: categorize(categoryNumber, description),
       basis: 'mass',
       servings: createServings(portionRows.get(getCode(row)) ?? []),

@@ -30,7 +30,9 @@ jest.mock('../../../../assets/foods.db', () => 1, { virtual: true });
 
 jest.mock('expo-asset', () => ({
   Asset: class {
-    static fromModule = (): object => ({ name: 'foods', type: 'db', hash: mockDevice.assetHash });
+    static fromModule(): object {
+      return { name: 'foods', type: 'db', hash: mockDevice.assetHash };
+    }
     downloadAsync = async () => ({ localUri: mockDevice.downloadAsset() });
   },
 }));
