@@ -1,7 +1,8 @@
+import { groupBy } from '@/domain/groupBy';
 import { parseName } from '@/catalog/parseName';
 import { splitWords } from '@/domain/searchText';
 
-import { addCount, groupBy } from './collections';
+import { addCount } from './collections';
 import type { SourceFood } from './sourceFood';
 import type { VendorProfile } from './vendorProfiles';
 

@@ -1,4 +1,6 @@
 /** `npm run -s foods:search -- QUERY...` prints the app's first page for each query as JSON. */
+import { formatPortion } from '@/domain/portionText';
+import { getDefaultPortion } from '@/domain/servings';
 import { openNodeCatalog } from '@dev/node/openNodeCatalog';
 
 import { getServingCarbs } from './relevance/evaluateCases';
@@ -12,7 +14,8 @@ runCommand(async () => {
     const { foods } = await catalog.searchFoods({ query });
     const results = foods.map((food) => {
       const { id, name, brand, restaurant, source, servings, per100 } = food;
-      const servingLabel = servings[0]?.label ?? null;
+      const servingLabel =
+        servings[0]?.label ?? formatPortion(getDefaultPortion(food), food.basis, 'metric');
       return {
         id,
         name,

@@ -1,6 +1,7 @@
+import { groupBy } from '@/domain/groupBy';
 import { isStopWord, splitWords } from '@/domain/searchText';
 
-import { addCount, groupBy } from './collections';
+import { addCount } from './collections';
 import type { SourceFood, Vendor } from './sourceFood';
 import { toTitleCase } from './text/casing';
 import { findWellKnownVendor, getVendorKey } from './vendorNames';

@@ -90,6 +90,12 @@ test('lists the chains, and then the items of one', async () => {
   expect(listResultNames()[0]).toMatch(/big mac/i);
 });
 
+test('offers the menu of a chain that has no matching item', async () => {
+  await renderApp();
+  await searchForMeal('Lunch', 'burger king zzyzxq');
+  expect(screen.getByLabelText(/^Burger King, [\d,]+ items$/)).toBeVisible();
+});
+
 describe('ranking', () => {
   test('puts own foods and presets before the catalog', async () => {
     await renderApp({

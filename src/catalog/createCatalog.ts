@@ -1,21 +1,8 @@
-import { createQueryMatcher } from '@/domain/searchText';
-
-import { SOURCES, parseFoodId } from './format';
+import { parseFoodId } from './format';
 import { readFoods } from './readFoods';
+import { createRestaurantQueries } from './restaurants';
 import { searchFoods } from './searchFoods';
-import type { Catalog, CatalogDatabase, CatalogInfo, Restaurant } from './types';
-
-async function listRestaurants(database: CatalogDatabase, query: string): Promise<Restaurant[]> {
-  const chains = await database.getAllAsync<Restaurant & { tokens: string }>(
-    `SELECT name, item_count AS itemCount, tokens FROM vendors
-     WHERE source = ${SOURCES.indexOf('restaurant')} ORDER BY id`,
-    [],
-  );
-  const matchesQuery = createQueryMatcher(query);
-  return chains
-    .filter(({ tokens }) => matchesQuery(tokens.split(' ')))
-    .map(({ name, itemCount }) => ({ name, itemCount }));
-}
+import type { Catalog, CatalogDatabase, CatalogInfo } from './types';
 
 async function readInfo(database: CatalogDatabase): Promise<CatalogInfo> {
   const [row] = await database.getAllAsync<{ info: string }>('SELECT info FROM metadata', []);
@@ -35,7 +22,7 @@ export function createCatalog(database: CatalogDatabase): Catalog {
       const [food] = await readFoods(database, 'gtin', [Number(gtin)]);
       return food ?? null;
     },
-    listRestaurants: (query) => listRestaurants(database, query),
+    ...createRestaurantQueries(database),
     getInfo: () => readInfo(database),
   };
 }

@@ -55,5 +55,7 @@ export interface Catalog {
   findFoodByBarcode(gtin: string): Promise<Food | null>;
   /** Lists the chains whose name matches `query`, or all chains, best known first. */
   listRestaurants(query: string): Promise<Restaurant[]>;
+  /** Lists the chains whose whole name is part of `query`. */
+  listNamedRestaurants(query: string): Promise<Restaurant[]>;
   getInfo(): Promise<CatalogInfo>;
 }

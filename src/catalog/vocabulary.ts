@@ -26,7 +26,8 @@ function listVendorTokens(words: string[]): string[] {
   return [key, key.replace(/s$/, '')].map(createVendorToken);
 }
 
-function listPhrases(words: string[]): string[][] {
+/** Returns every run of consecutive `words` that is short enough to name a vendor. */
+export function listPhrases(words: string[]): string[][] {
   return words.flatMap((_, start) => {
     const longest = words.slice(start, start + MAX_VENDOR_WORD_COUNT);
     return longest.map((_word, index) => longest.slice(0, index + 1));

@@ -1,4 +1,4 @@
-import type { CatalogFilter, FoodSearchPage } from '@/catalog/types';
+import type { CatalogFilter, FoodSearchPage, Restaurant } from '@/catalog/types';
 import { getLastAmounts, listLatestFoodUses } from '@/db/repositories/foodHistory';
 import type { Food } from '@/domain/food';
 import { MEAL_LABELS, type Meal } from '@/domain/meals';
@@ -92,17 +92,25 @@ async function listPersonalSections(
   ];
 }
 
-async function listRestaurantSection(
-  context: SearchContext,
-  query: string,
-): Promise<SearchSection> {
-  const restaurants = await context.catalog.listRestaurants(query);
+function createRestaurantSection(restaurants: Restaurant[]): SearchSection {
   const data = restaurants.map((restaurant): SearchResult => ({
     kind: 'restaurant',
     key: `restaurant:${restaurant.name}`,
     restaurant,
   }));
   return { title: 'Restaurants', data };
+}
+
+/** Offers the menu of a chain that the query names, when none of its items is among the results. */
+async function listUnmatchedRestaurants(
+  { catalog }: SearchContext,
+  query: string,
+  catalogPage: FoodSearchPage,
+): Promise<Restaurant[]> {
+  const restaurants = await catalog.listNamedRestaurants(catalogPage.correctedQuery ?? query);
+  return restaurants.filter(
+    ({ name }) => !catalogPage.foods.some((food) => food.restaurant === name),
+  );
 }
 
 function getCatalogTitle({ filter, query }: CatalogRequest): string {
@@ -122,7 +130,7 @@ async function searchCatalog(
   const { query, filter, restaurant, meal } = request;
   const sections: SearchSection[] = [];
   if (filter === 'restaurants' && restaurant === undefined && pageIndex === 0) {
-    const restaurantSection = await listRestaurantSection(context, query);
+    const restaurantSection = createRestaurantSection(await context.catalog.listRestaurants(query));
     if (query === '') return createSinglePage(restaurantSection);
     sections.push(restaurantSection);
   }
@@ -132,6 +140,11 @@ async function searchCatalog(
     sections.push(...(await listRecentSections(context, meal)));
   } else if (pageIndex === 0 && query !== '') {
     sections.push(...(await listPersonalSections(context, request, catalogPage)));
+    if (restaurant === undefined && (filter === 'all' || filter === 'restaurants')) {
+      sections.push(
+        createRestaurantSection(await listUnmatchedRestaurants(context, query, catalogPage)),
+      );
+    }
   }
   sections.push({
     title: getCatalogTitle(request),

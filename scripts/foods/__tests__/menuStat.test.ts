@@ -97,9 +97,21 @@ test.each<[string, Cells, string, string, number]>([
 test('does not present a pizza’s size as its portion', async () => {
   const { foods } = await importRows({ food_category: 'Pizza', serving_size_household: 'Large' });
 
-  expect(foods).toMatchObject([
-    { servings: [{ label: '1 serving' }], detail: expect.stringContaining('one slice') },
-  ]);
+  expect(foods).toMatchObject([{ servings: [{ label: '1 serving (may be one slice)' }] }]);
+});
+
+test('tells two toppings of one name apart by their weight', async () => {
+  const topping = {
+    food_category: 'Toppings & Ingredients',
+    item_name: 'Salsa',
+    serving_size_unit: 'g',
+  };
+  const { foods } = await importRows(
+    { ...topping, serving_size: '30' },
+    { ...topping, serving_size: '60' },
+  );
+
+  expect(foods.map(({ name }) => name)).toEqual(['Salsa, 30 g', 'Salsa, 60 g']);
 });
 
 test('says in its name that a pizza topping is not a pizza', async () => {

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import type { Catalog } from '@/catalog/types';
 import { getVendorName, type Food } from '@/domain/food';
 import { removeFloatNoise } from '@/domain/numbers';
+import { getNutrition } from '@/domain/nutrition';
+import { getDefaultPortion } from '@/domain/servings';
 
 const caseSchema = z.object({
   query: z.string(),
@@ -26,9 +28,9 @@ export function readCases(setName: string): RelevanceCase[] {
   return z.array(caseSchema).parse(JSON.parse(text));
 }
 
-/** Returns the carbs in the default serving of `food`, or null when it has no serving. */
-export function getServingCarbs({ per100, servings: [serving] }: Food): number | null {
-  return serving ? removeFloatNoise((per100.carbs * serving.grams) / 100) : null;
+/** Returns the carbs in the portion that the app offers for `food`. */
+export function getServingCarbs(food: Food): number {
+  return removeFloatNoise(getNutrition({ ...getDefaultPortion(food), foodSnapshot: food }).carbs);
 }
 
 /** Returns the vendor and name in lower case, without accents or apostrophes. */
@@ -44,7 +46,6 @@ function isExpectedFood(food: Food, expected: RelevanceCase): boolean {
   const carbs = expected.basis === 'per100' ? food.per100.carbs : getServingCarbs(food);
   return (
     (expected.source === null ? food.source !== 'restaurant' : food.source === expected.source) &&
-    carbs !== null &&
     carbs >= expected.minCarbs &&
     carbs <= expected.maxCarbs &&
     new RegExp(expected.labelPattern).test(createLabel(food))

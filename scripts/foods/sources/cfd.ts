@@ -2,8 +2,9 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
+import { groupBy } from '@/domain/groupBy';
+
 import { createCategorizer } from '../categorize';
-import { groupBy } from '../collections';
 import { parseAmount, parseSourceId, readCsvRows, readCurationTable, type Row } from '../readTable';
 import { createCountServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';

@@ -1,9 +1,9 @@
 import path from 'node:path';
 
+import { groupBy } from '@/domain/groupBy';
 import type { Serving } from '@/domain/food';
 
 import { createCategorizer } from '../categorize';
-import { groupBy } from '../collections';
 import { applyEverydayDish } from '../everydayFoods';
 import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTable';
 import { createServing } from '../servings';

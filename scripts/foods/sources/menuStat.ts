@@ -1,7 +1,8 @@
 import path from 'node:path';
 
+import { groupBy } from '@/domain/groupBy';
+
 import { createCategorizer } from '../categorize';
-import { groupBy } from '../collections';
 import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTable';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, RejectRow, SourceFood } from '../sourceFood';
@@ -122,7 +123,7 @@ function getValuesKey({ food }: MenuItem): string {
 
 function getServingText({ food }: MenuItem): string {
   const [serving] = food.servings;
-  if (!serving || serving.label !== GENERIC_SERVING_LABEL) return serving?.label ?? '';
+  if (!serving?.label.startsWith(GENERIC_SERVING_LABEL)) return serving?.label ?? '';
   return food.basis === 'count'
     ? ''
     : `${Math.round(serving.grams)} ${food.basis === 'mass' ? 'g' : 'ml'}`;

@@ -53,17 +53,14 @@ function findMeasure(
   return Object.entries(MEASURE_UNITS).find(([name]) => name === unit)?.[1] ?? null;
 }
 
-/** Warns where a row could be taken for more food than its values cover. */
-function createDetail(
-  row: ServingRow,
-  amount: number | null,
-  unit: string,
-  label: string | null,
-): string | undefined {
-  if (row.food_category.startsWith('Toppings')) return 'Topping or ingredient only';
-  if (unit === 'servings' && amount && amount > 1) return `One of ${amount} servings in the dish`;
-  if (isPizza(row) && label === null) return 'Portion not stated: may be one slice';
-  return undefined;
+/**
+ * Returns the label of a row without a household measure. Where the row could be taken for more
+ * food than its values cover, the label says so, because every list and entry shows the label.
+ */
+function createFallbackLabel(row: ServingRow, amount: number | null, unit: string): string {
+  if (row.food_category.startsWith('Toppings')) return '1 serving (topping only)';
+  if (unit === 'servings' && amount && amount > 1) return `1 serving (dish has ${amount})`;
+  return isPizza(row) ? '1 serving (may be one slice)' : GENERIC_SERVING_LABEL;
 }
 
 /** Interprets MenuStat's serving columns. A row without a weight or volume has the count basis. */
@@ -71,17 +68,16 @@ export function parsePortion(row: ServingRow): Portion {
   const amount = parseAmount(row.serving_size);
   const unit = row.serving_size_unit.toLowerCase();
   const label = findHouseholdLabel(row, amount, unit);
-  const detail = createDetail(row, amount, unit, label);
+  const fallbackLabel = createFallbackLabel(row, amount, unit);
+  const detail = row.food_category.startsWith('Toppings')
+    ? 'Topping or ingredient only'
+    : undefined;
   const measure = findMeasure(row, unit);
   if (!amount || !measure) {
-    return {
-      basis: 'count',
-      servings: [createCountServing(label ?? GENERIC_SERVING_LABEL)],
-      detail,
-    };
+    return { basis: 'count', servings: [createCountServing(label ?? fallbackLabel)], detail };
   }
   const isFluidOunces = measure === MEASURE_UNITS['fl oz'];
-  const measureLabel = isFluidOunces ? `${formatAmount(amount)} fl oz` : GENERIC_SERVING_LABEL;
+  const measureLabel = isFluidOunces ? `${formatAmount(amount)} fl oz` : fallbackLabel;
   const serving = createServing(label ?? measureLabel, amount * measure.metricSize);
   return { basis: measure.dimension, servings: [serving], detail };
 }

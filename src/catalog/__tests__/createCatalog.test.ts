@@ -157,6 +157,14 @@ describe('filters', () => {
     ]);
   });
 
+  test.each([
+    ['moonbeam diner pancakes', ['Moonbeam Diner']],
+    ['moonbeam pancakes', []],
+  ])('finds the chains that %j names in full', async (query, expectedNames) => {
+    const restaurants = await catalog.listNamedRestaurants(query);
+    expect(restaurants.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
   test('searches the chains', async () => {
     expect(await catalog.listRestaurants('wendys')).toMatchObject([{ name: "Wendy's" }]);
   });
