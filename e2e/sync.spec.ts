@@ -97,7 +97,7 @@ test('a restore on first launch lands on Today, and the session survives a resta
   await submitCredentials(phone, 'Sign in', account);
   await expect(getByLabel(phone, /^Apple, /)).toBeVisible();
 
-  await phone.reload();
+  await phone.goto('/');
   await account.push([buildEntry({ date: PREVIEW_DATE }, { name: 'Pear' })]);
   await expect(getByLabel(phone, /^Pear, /)).toBeVisible();
 });
