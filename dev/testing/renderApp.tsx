@@ -35,7 +35,8 @@ export interface TestApp {
 /** Advances the fake clock by `milliseconds` and lets promises and renders finish. */
 export async function advanceTime(milliseconds = 0): Promise<void> {
   // A query's result renders from a timer, and that render can start another query.
-  for (const step of [milliseconds, 0, 0, 0]) await act(() => jest.advanceTimersByTimeAsync(step));
+  // A timer that is set while the fake clock advances is due a millisecond later.
+  for (const step of [milliseconds, 0, 1, 1]) await act(() => jest.advanceTimersByTimeAsync(step));
 }
 
 async function launchApp(services: Services): Promise<void> {

@@ -91,6 +91,24 @@ test('logs the corrected values of an item', async () => {
   expect(getDayTotal()).toBe('35.0 g carbs, 35.0 g net');
 });
 
+test('logs nothing when the serving of an item has changed beyond conversion', async () => {
+  const { db } = await renderApp({
+    seed(writer) {
+      const [, scone] = seedSnackPreset(writer);
+      const servings = [{ label: '100 g', grams: 100, isVolume: false }];
+      saveCustomFood(
+        writer,
+        { ...createTestCustomFood('Scone', { carbs: 45 }), basis: 'mass', servings },
+        scone!.foodId!,
+      );
+    },
+  });
+  await previewPreset('Teatime');
+  await press('Add to Snacks');
+  expect(screen.getByText(/The serving of Scone has changed/)).toBeVisible();
+  expect(listDayEntries(db, TEST_DATE)).toEqual([]);
+});
+
 test('logs an item from its snapshot after a refresh removed its food', async () => {
   const items = [createTestAmount('Old cereal', { carbs: 22 }, 'fdc:0')];
   await renderApp({ seed: (writer) => savePreset(writer, { name: 'Cereal', items }) });

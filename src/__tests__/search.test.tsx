@@ -16,7 +16,7 @@ import {
 } from '@dev/testing/diaryActions';
 import { createTestAmount, createTestSnapshot } from '@dev/testing/fixtures';
 import { advanceTime, renderApp, TEST_DATE } from '@dev/testing/renderApp';
-import { press, typeText } from '@dev/testing/userActions';
+import { press, setAppState, typeText } from '@dev/testing/userActions';
 
 function createDeferred<Value>() {
   let resolve!: (value: Value) => void;
@@ -30,6 +30,26 @@ test('defaults the meal by time of day when opened from its tab', async () => {
   await press('Today tab');
   await press('Search tab');
   expect(screen.getByText('Add to Dinner')).toBeVisible();
+});
+
+test('keeps its default meal while the clock passes into the next', async () => {
+  const { db } = await renderApp({ now: `${TEST_DATE}T10:59` });
+  await press('Search tab');
+  await advanceTime(2 * 60_000);
+  await press('Add Apple');
+  await press('Add Banana');
+  expect(listDayEntries(db, TEST_DATE)).toMatchObject([
+    { meal: 'breakfast' },
+    { meal: 'breakfast' },
+  ]);
+});
+
+test('follows the time of day on resume', async () => {
+  await renderApp();
+  await press('Search tab');
+  jest.setSystemTime(new Date(`${TEST_DATE}T12:30`));
+  await setAppState('active');
+  expect(screen.getByText('Add to Lunch')).toBeVisible();
 });
 
 test('logs to the date that Today shows', async () => {
@@ -211,6 +231,17 @@ describe('the catalog', () => {
     await renderApp({ services: { openCatalog: () => createDeferred<Catalog>().promise } });
     await press('Add food to Lunch');
     expect(screen.getByText('Unpacking the food database')).toBeVisible();
+  });
+
+  test('is not needed for My foods', async () => {
+    await renderApp({
+      services: { openCatalog: () => Promise.reject(new Error('Disk full')) },
+      seed: (writer) => seedCustomFood(writer, 'Scone', { carbs: 25 }),
+    });
+    await press('Add food to Lunch');
+    await press('My foods');
+    await press(/^Scone, /);
+    expect(screen.getByLabelText('Carbs: 25.0 g')).toBeVisible();
   });
 
   test('opens on Retry after a failure', async () => {

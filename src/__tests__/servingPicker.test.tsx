@@ -63,12 +63,32 @@ test('converts the amount when the weight beneath the quantity is tapped', async
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('182');
 });
 
-test('reads a number that was typed before choosing grams as grams', async () => {
+test.each([
+  ['2', 'g', '364'],
+  ['150', '100 g', '1'],
+  ['1,250', 'g', '1,250'],
+])('turns the quantity %s into the option %s as %s', async (text, option, expected) => {
   await renderApp();
   await openApplePicker();
-  await typeText('Quantity', '225');
-  await selectOption('Serving', 'g');
-  expect(screen.getByLabelText('Carbs: 31.1 g')).toBeVisible();
+  await typeText('Quantity', text);
+  await selectOption('Serving', option);
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(expected);
+});
+
+test('selects the quantity on focus', async () => {
+  await renderApp();
+  await openApplePicker();
+  fireEvent(screen.getByLabelText('Quantity'), 'focus');
+  expect(screen.getByLabelText('Quantity')).toHaveProp('selection', { start: 0, end: 1 });
+});
+
+test('keeps the chosen meal while the food is corrected', async () => {
+  await renderApp();
+  await openApplePicker();
+  await selectOption('Meal', 'dinner');
+  await press('Copy to My foods and correct');
+  await press('Save');
+  expect(screen.getByLabelText('Add to Dinner')).toBeVisible();
 });
 
 test('logs to the chosen meal, date and time', async () => {

@@ -36,7 +36,7 @@ function CopyForm({ copyId, barcode, onSaved }: CopyProps): ReactNode {
   if (query.data === null) return <MissingItemScreen noun="food" />;
   return (
     <CustomFoodForm
-      initialValues={{ ...getCopyValues(query.data.food), barcode }}
+      initialValues={{ ...getCopyValues(query.data.food), barcode: String(barcode) }}
       notice="Correct anything that differs from your label. Your copy comes first in Search."
       onSaved={onSaved}
     />
@@ -60,7 +60,7 @@ export default function CustomFoodRoute(): ReactNode {
   if (id) return <MissingItemScreen noun="food" />;
   return (
     <CustomFoodForm
-      initialValues={{ ...EMPTY_CUSTOM_FOOD_VALUES, name, barcode }}
+      initialValues={{ ...EMPTY_CUSTOM_FOOD_VALUES, name: String(name), barcode: String(barcode) }}
       notice={
         barcode
           ? 'This barcode isn’t in the food database. Add it once, and the next scan finds it.'

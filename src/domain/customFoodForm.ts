@@ -31,7 +31,10 @@ const carbFields = z.object({
 });
 
 /** Reports fiber and sugar alcohols that exceed the carbs which are meant to include them. */
-function checkCarbParts(fields: z.output<typeof carbFields>, context: z.RefinementCtx): void {
+export function checkCarbParts(
+  fields: z.output<typeof carbFields>,
+  context: z.RefinementCtx,
+): void {
   const fiber = fields.carbsExcludeFiber ? 0 : (fields.fiber ?? 0);
   if (fiber > fields.carbs) {
     context.addIssue({

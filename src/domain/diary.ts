@@ -13,6 +13,8 @@ export interface Portion {
 export interface FoodAmount extends Portion {
   foodId: string | null;
   foodSnapshot: FoodSnapshot;
+  /** Never stored. The food's serving has changed beyond conversion, so this must not be logged. */
+  needsNewPortion?: true;
 }
 
 /** The meal of one day that entries are logged to. */

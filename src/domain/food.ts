@@ -102,6 +102,11 @@ export function getVendorName(food: Pick<FoodSnapshot, 'brand' | 'restaurant'>):
   return food.restaurant ?? food.brand;
 }
 
+/** Returns the restaurant or brand of `food`, if any, followed by its name. */
+export function getFoodLabel(food: FoodSnapshot): string {
+  return `${getVendorName(food) ?? ''} ${food.name}`.trim();
+}
+
 /** Builds a food from the `snapshot` of one that no longer exists. */
 export function restoreFood(id: string, snapshot: FoodSnapshot): Food {
   return {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, NUTRIENT_RANGE } from './customFoodForm';
+import { checkCarbParts, MAX_NAME_LENGTH, NUTRIENT_RANGE } from './customFoodForm';
 import { formatFieldValue } from './customFoodFormValues';
 import type { FoodAmount } from './diary';
 import { NOMINAL_SERVING_SIZE } from './food';
@@ -17,10 +17,9 @@ export const quickAddSchema = z
     fiber: createOptionalNumberField(NUTRIENT_RANGE),
     name: createTextField(MAX_NAME_LENGTH),
   })
-  .refine(({ carbs, fiber }) => (fiber ?? 0) <= carbs, {
-    path: ['fiber'],
-    message: 'Fiber can’t be more than carbs.',
-  })
+  .superRefine((fields, context) =>
+    checkCarbParts({ ...fields, sugarAlcohol: null, carbsExcludeFiber: false }, context),
+  )
   .transform(({ carbs, fiber, name }): FoodAmount => ({
     foodId: null,
     servingLabel: SERVING.label,

@@ -1,5 +1,6 @@
 import type { FoodAmount, Portion } from './diary';
 import { createSnapshot, type Food, type FoodSnapshot, type Serving } from './food';
+import { removeFloatNoise } from './numbers';
 import type { NumberRange } from './parseNumber';
 import { isMeasureUnit, MEASURE_UNITS, parseVolumeLabel, type MeasureUnit } from './units';
 
@@ -81,16 +82,25 @@ export function carryOverPortion(saved: FoodAmount, food: FoodSnapshot): Portion
   const hasSameMeasure = food.basis === foodSnapshot.basis && food.basis !== 'count';
   if (hasSameMeasure) return { servingLabel, grams, quantity };
 
-  const wasDefaultServing = servingLabel === foodSnapshot.servings[0]?.label;
-  if (wasDefaultServing && food.servings.length > 0)
-    return { ...getDefaultPortion(food), quantity };
-  return null;
+  // A serving that both versions list, such as "1 piece", converts between them.
+  for (const savedServing of foodSnapshot.servings) {
+    const serving = food.servings.find(({ label }) => label === savedServing.label);
+    if (!serving) continue;
+    const servingCount = removeFloatNoise((grams * quantity) / savedServing.grams);
+    return { servingLabel: serving.label, grams: serving.grams, quantity: servingCount };
+  }
+
+  const isRenamedPiece = [food, foodSnapshot].every(
+    ({ basis, servings }) => basis === 'count' && servings.length === 1,
+  );
+  return isRenamedPiece ? { ...getDefaultPortion(food), quantity } : null;
 }
 
 /** Applies the current version of a `food` to a `saved` amount. Without one, the snapshot stays. */
 export function refreshAmount(saved: FoodAmount, food: Food | undefined): FoodAmount {
-  const portion = food && carryOverPortion(saved, food);
-  return food && portion ? createFoodAmount(food, portion) : saved;
+  if (!food) return saved;
+  const portion = carryOverPortion(saved, food);
+  return portion ? createFoodAmount(food, portion) : { ...saved, needsNewPortion: true };
 }
 
 /** Returns the portion to offer for `food`: the one of `lastAmount`, or else the default. */

@@ -15,9 +15,10 @@ export interface FoodSources {
 
 /** Returns the current version of each custom or catalog food among `ids`, by id. */
 export async function loadFoods(sources: FoodSources, ids: string[]): Promise<Map<string, Food>> {
-  if (ids.length === 0) return new Map();
-  const catalogFoods = await sources.catalog.getFoods(ids);
   const customFoods = getCustomFoods(sources.db, ids).map(toFood);
+  // The user's own foods stay usable while the catalog is unavailable.
+  const needsCatalog = customFoods.length < new Set(ids).size;
+  const catalogFoods = needsCatalog ? await sources.catalog.getFoods(ids) : [];
   return new Map([...catalogFoods, ...customFoods].map((food) => [food.id, food]));
 }
 

@@ -5,7 +5,7 @@ import type { Database } from '@/db/userStore';
 import { parseBarcode } from '@/domain/barcode';
 import { toFood } from '@/domain/customFood';
 import type { Preset } from '@/domain/diary';
-import { getVendorName, type Food } from '@/domain/food';
+import { getFoodLabel, type Food } from '@/domain/food';
 import { createQueryMatcher, createSearchTokens } from '@/domain/searchText';
 
 /** Matches queries against the user's own foods, presets and history, as of its first use. */
@@ -15,10 +15,6 @@ export interface PersonalIndex {
   matchPresets(queries: string[]): Preset[];
   /** Returns food ids, most recently logged first. */
   matchLoggedFoodIds(queries: string[]): string[];
-}
-
-export function getFoodLabel(food: Food): string {
-  return `${getVendorName(food) ?? ''} ${food.name}`;
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { CatalogFilter, FoodSearchPage, Restaurant } from '@/catalog/types';
 import { getLastAmounts, listLatestFoodUses } from '@/db/repositories/foodHistory';
-import type { Food } from '@/domain/food';
+import { getFoodLabel, type Food } from '@/domain/food';
 import { MEAL_LABELS, type Meal } from '@/domain/meals';
 import { selectRecentFoods } from '@/domain/recents';
 
 import { loadFavoriteFoods, loadFoods, type FoodSources } from './loadFoods';
-import { createLabelFilter, getFoodLabel, type PersonalIndex } from './personalIndex';
+import { createLabelFilter, type PersonalIndex } from './personalIndex';
 import { createFoodResults, createPresetResults } from './searchResults';
 import type { SearchPage, SearchRequest, SearchResult, SearchSection } from './searchTypes';
 

@@ -6,9 +6,9 @@ import { useRuntime } from './useRuntime';
 
 /** Opens the catalog and describes it. It is pending while the first launch copies the file. */
 export function useCatalogInfo(): UseQueryResult<CatalogInfo> {
-  const { getCatalog } = useRuntime();
+  const { catalog } = useRuntime();
   return useQuery({
     queryKey: ['catalogInfo'],
-    queryFn: async () => (await getCatalog()).getInfo(),
+    queryFn: catalog.getInfo,
   });
 }

@@ -38,6 +38,13 @@ export function useEntryActions(): EntryActions {
 
     return {
       logAmounts(amounts, target) {
+        const outdatedName = amounts.find((amount) => amount.needsNewPortion)?.foodSnapshot.name;
+        if (outdatedName !== undefined) {
+          showSnackbar({
+            text: `Nothing was added. The serving of ${outdatedName} has changed, so pick that food again.`,
+          });
+          return false;
+        }
         const { date, meal } = target;
         const time = 'time' in target ? target.time : getDefaultEntryTime(date, getNow());
         const result = write((writer) => addEntries(writer, amounts, { date, meal, time }));

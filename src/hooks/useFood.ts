@@ -23,8 +23,8 @@ export function useFood(id: string): UseQueryResult<SuggestedFood | null> {
 }
 
 export function useBarcodeLookup(): (gtins: string[]) => Promise<Food | null> {
-  const getSources = useFoodSources();
-  return async (gtins) => findFoodByBarcode(await getSources(), gtins);
+  const sources = useFoodSources();
+  return (gtins) => findFoodByBarcode(sources, gtins);
 }
 
 /** Returns the food of `snapshot`. The current food, if any, supplies only its icon and notes. */

@@ -6,10 +6,9 @@ import { refreshAmounts, type FoodSources } from '@/foods/loadFoods';
 import { useDatabaseVersion } from './useDatabase';
 import { useRuntime } from './useRuntime';
 
-/** Returns a function that resolves to the food sources once the catalog is open. */
-export function useFoodSources(): () => Promise<FoodSources> {
-  const { store, getCatalog } = useRuntime();
-  return async () => ({ db: store.db, catalog: await getCatalog() });
+export function useFoodSources(): FoodSources {
+  const { store, catalog } = useRuntime();
+  return { db: store.db, catalog };
 }
 
 /** Runs `load` for `key`, and again after each write. The last result stays until the next. */
@@ -17,11 +16,11 @@ export function useFoodQuery<Result>(
   key: unknown[],
   load: (sources: FoodSources) => Promise<Result>,
 ): UseQueryResult<Result> {
-  const getSources = useFoodSources();
+  const sources = useFoodSources();
   const version = useDatabaseVersion();
   return useQuery({
     queryKey: [...key, version],
-    queryFn: async () => load(await getSources()),
+    queryFn: () => load(sources),
     placeholderData: keepPreviousData,
   });
 }

@@ -43,13 +43,13 @@ function useDiaryStateAtFocus(): DiaryState {
 }
 
 export function useFoodSearch(request: SearchRequest): FoodSearch {
-  const getSources = useFoodSources();
+  const sources = useFoodSources();
   const { version, personalIndex } = useDiaryStateAtFocus();
   const { data, isError, isPlaceholderData, hasNextPage, isFetching, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: ['foodSearch', request, version],
-      queryFn: async ({ pageParam }) =>
-        searchAllSources({ ...(await getSources()), personalIndex }, request, pageParam),
+      queryFn: ({ pageParam }) =>
+        searchAllSources({ ...sources, personalIndex }, request, pageParam),
       initialPageParam: 0,
       getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length : undefined),
       placeholderData: keepPreviousData,

@@ -4,6 +4,7 @@ import type { Portion } from '@/domain/diary';
 import { formatDecimal } from '@/domain/numbers';
 import { parseNumber, requireRange } from '@/domain/parseNumber';
 import { changeServing, getQuantityRange, type ServingOption } from '@/domain/servings';
+import { isMeasureUnit } from '@/domain/units';
 
 /** Text on the way to a small number, such as "", "0" or "0.", is not yet a mistake. */
 const UNFINISHED_NUMBER = /^\s*0?[.,]?$/;
@@ -63,13 +64,10 @@ export function usePortionForm(initialPortion: Portion): PortionForm {
     setQuantityText: (typedText) => setDraft({ option, text: typedText, exactQuantity: null }),
     setPortion: (nextPortion) => setDraft(createDraft(nextPortion)),
     selectOption(nextOption) {
-      // Typed text that does not fit the old unit stays: "225" before choosing g means 225 g.
-      const current = exactQuantity === null ? portion : toPortion(exactQuantity);
-      setDraft(
-        current
-          ? createDraft(changeServing(current, nextOption))
-          : { ...draft, option: nextOption },
-      );
+      // Text that is no number cannot be converted to a unit, so it stays as typed.
+      if (!parsed.ok && isMeasureUnit(nextOption.label)) setDraft({ ...draft, option: nextOption });
+      else
+        setDraft(createDraft(changeServing(toPortion(parsed.ok ? parsed.value : 1), nextOption)));
     },
     submit() {
       setHasSubmitted(true);

@@ -1,15 +1,23 @@
 import { useCallback, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
+
+/**
+ * `selectTextOnFocus` for a field that also calls `selectAll` on focus. Android applies the prop
+ * again at the next layout, which can be in the middle of typing.
+ */
+export const SELECTS_NATIVELY_ON_FOCUS = Platform.OS !== 'android';
 
 export interface SelectAll {
   /** Spread these on the `TextInput`, in place of `value` and `onChangeText`. */
-  inputProps: TextInputProps;
+  inputProps: Pick<TextInputProps, 'value' | 'selection' | 'onChangeText' | 'onPressIn'>;
   /** Selects the whole text, so that the next key replaces it. */
   selectAll(): void;
+  /** Call it on blur. */
+  releaseSelection(): void;
 }
 
-/** Selects a field's text on demand; `selectTextOnFocus` misses a field that already has focus. */
-export function useSelectAll(value: string, onChangeText: (text: string) => void): SelectAll {
+/** Selects a field's text on demand. `selectTextOnFocus` misses a focused field, and `autoFocus` on iOS. */
+export function useSelectAll(value = '', onChangeText?: (text: string) => void): SelectAll {
   const [isSelected, setIsSelected] = useState(false);
   const releaseSelection = (): void => setIsSelected(false);
   return {
@@ -18,11 +26,11 @@ export function useSelectAll(value: string, onChangeText: (text: string) => void
       selection: isSelected ? { start: 0, end: value.length } : undefined,
       onChangeText(text) {
         releaseSelection();
-        onChangeText(text);
+        onChangeText?.(text);
       },
       onPressIn: releaseSelection,
-      onBlur: releaseSelection,
     },
     selectAll: useCallback(() => setIsSelected(true), []),
+    releaseSelection,
   };
 }

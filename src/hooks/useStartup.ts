@@ -1,15 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { toLocalDate } from '@/domain/dates';
 import { openRuntime, type Runtime } from '@/services/runtime';
 import type { Services } from '@/services/types';
 import { useDeviceSettings } from '@/stores/deviceSettings';
-import { setToday } from '@/stores/diaryView';
+import { setClock } from '@/stores/diaryView';
 import { loadFonts } from '@/theme/fonts';
 
 async function startApp(services: Services): Promise<Runtime> {
   await Promise.all([loadFonts(), useDeviceSettings.persist.rehydrate()]);
-  setToday(toLocalDate(services.getNow()));
+  setClock(services.getNow());
   return openRuntime(services);
 }
 

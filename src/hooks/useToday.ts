@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { getMillisecondsUntilMidnight, toLocalDate, type LocalDate } from '@/domain/dates';
-import { setToday, useDiaryView } from '@/stores/diaryView';
+import { getMillisecondsUntilMidnight, type LocalDate } from '@/domain/dates';
+import { setClock, useDiaryView } from '@/stores/diaryView';
 
 import { useServices } from './useRuntime';
 
@@ -18,7 +18,7 @@ export function useTodayUpdates(): void {
     let midnightTimer: ReturnType<typeof setTimeout> | undefined;
     function updateToday(): void {
       const now = getNow();
-      setToday(toLocalDate(now));
+      setClock(now);
       clearTimeout(midnightTimer);
       midnightTimer = setTimeout(updateToday, getMillisecondsUntilMidnight(now));
     }

@@ -1,3 +1,4 @@
+import { createLazyCatalog } from '@/catalog/createLazyCatalog';
 import type { Catalog } from '@/catalog/types';
 import migrations from '@/db/migrations/migrations';
 import { openUserStore, type UserStore } from '@/db/userStore';
@@ -11,8 +12,7 @@ export interface Runtime {
   store: UserStore;
   /** Null in a build without a server address. */
   sync: SyncEngine | null;
-  /** Resolves once the catalog is open. After a failure, the next call opens it again. */
-  getCatalog(): Promise<Catalog>;
+  catalog: Catalog;
 }
 
 /** Opens the user database. The catalog opens on demand, so the diary never waits for its copy. */
@@ -21,15 +21,5 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const connection = await services.openUserConnection();
   const store = await openUserStore({ connection, migrations, getNow, createId });
   const sync = services.sync && (await openSyncEngine(services.sync, store, connection));
-
-  let catalog: Promise<Catalog> | undefined;
-  function getCatalog(): Promise<Catalog> {
-    catalog ??= services.openCatalog().catch((error: unknown) => {
-      catalog = undefined;
-      throw error;
-    });
-    return catalog;
-  }
-
-  return { services, store, sync, getCatalog };
+  return { services, store, sync, catalog: createLazyCatalog(services.openCatalog) };
 }

@@ -1,30 +1,37 @@
 import { create } from 'zustand';
 
-import type { LocalDate } from '@/domain/dates';
-import type { Meal } from '@/domain/meals';
+import { toLocalDate, toLocalTime, type LocalDate } from '@/domain/dates';
+import { getDefaultMeal, type Meal } from '@/domain/meals';
 
 interface DiaryView {
   today: LocalDate;
   /** The date that Today shows and Search logs to. */
   selectedDate: LocalDate;
-  /** The meal that Search logs to; null selects it by time of day. */
+  /** The meal of the time of day, as of the last `setClock`. */
+  defaultMeal: Meal;
+  /** The meal that Search logs to; null selects `defaultMeal`. */
   searchMeal: Meal | null;
   /** Increases whenever Search is opened, which starts it afresh. */
   searchSessionId: number;
 }
 
-/** The start-up sequence calls `setToday` before the first screen renders. */
+/** The start-up sequence calls `setClock` before the first screen renders. */
 export const useDiaryView = create<DiaryView>()(() => ({
   today: '',
   selectedDate: '',
+  defaultMeal: 'snacks',
   searchMeal: null,
   searchSessionId: 0,
 }));
 
-/** Records the current date. On a new day the view moves to it, so nothing is logged to the old. */
-export function setToday(today: LocalDate): void {
-  if (today === useDiaryView.getState().today) return;
-  useDiaryView.setState({ today, selectedDate: today, searchMeal: null });
+/** Records the current time. On a new day the view moves to it, so nothing is logged to the old. */
+export function setClock(now: number): void {
+  const today = toLocalDate(now);
+  const isNewDay = today !== useDiaryView.getState().today;
+  useDiaryView.setState({
+    defaultMeal: getDefaultMeal(toLocalTime(now)),
+    ...(isNewDay && { today, selectedDate: today, searchMeal: null }),
+  });
 }
 
 export function selectDate(selectedDate: LocalDate): void {

@@ -107,11 +107,11 @@ test('tells two toppings of one name apart by their weight', async () => {
     serving_size_unit: 'g',
   };
   const { foods } = await importRows(
-    { ...topping, serving_size: '30' },
-    { ...topping, serving_size: '60' },
+    { ...topping, serving_size: '130' },
+    { ...topping, serving_size: '260' },
   );
 
-  expect(foods.map(({ name }) => name)).toEqual(['Salsa, 30 g', 'Salsa, 60 g']);
+  expect(foods.map(({ name }) => name)).toEqual(['Salsa, 130 g', 'Salsa, 260 g']);
 });
 
 test('says in its name that a pizza topping is not a pizza', async () => {

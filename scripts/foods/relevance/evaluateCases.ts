@@ -4,7 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import type { Catalog } from '@/catalog/types';
-import { getVendorName, type Food } from '@/domain/food';
+import { getFoodLabel, type Food } from '@/domain/food';
 import { removeFloatNoise } from '@/domain/numbers';
 import { getNutrition } from '@/domain/nutrition';
 import { getDefaultPortion } from '@/domain/servings';
@@ -35,8 +35,7 @@ export function getServingCarbs(food: Food): number {
 
 /** Returns the vendor and name in lower case, without accents or apostrophes. */
 function createLabel(food: Food): string {
-  return `${getVendorName(food) ?? ''} ${food.name}`
-    .trim()
+  return getFoodLabel(food)
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '');

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { useServices } from '@/hooks/useRuntime';
+import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import { useDeviceSettings } from '@/stores/deviceSettings';
-import { startSearchSession } from '@/stores/diaryView';
+import { setClock, startSearchSession } from '@/stores/diaryView';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONTS, SPACING } from '@/theme/tokens';
 
@@ -27,6 +29,8 @@ function createTabOptions(title: string, icon: 'today' | 'search' | 'book' | 'se
 
 export default function TabsLayout(): ReactNode {
   const { colors } = useTheme();
+  useTimeZoneReload();
+  const { getNow } = useServices();
   const insets = useSafeAreaInsets();
   const hasCompletedOnboarding = useDeviceSettings((settings) => settings.hasCompletedOnboarding);
   if (!hasCompletedOnboarding) return <Redirect href="/welcome" />;
@@ -54,7 +58,11 @@ export default function TabsLayout(): ReactNode {
         name="search"
         options={createTabOptions('Search', 'search')}
         listeners={({ navigation }) => ({
-          tabPress: () => !navigation.isFocused() && startSearchSession(null),
+          tabPress() {
+            if (navigation.isFocused()) return;
+            setClock(getNow());
+            startSearchSession(null);
+          },
         })}
       />
       <Tabs.Screen name="journal" options={createTabOptions('Journal', 'book')} />

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  text: { flexGrow: 1, flexBasis: '52%' },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
 });

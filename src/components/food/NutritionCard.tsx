@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { describeCarbCounts } from '@/components/ui/CarbFigures';
 import { HeroCard, HeroFigure, HeroStats } from '@/components/ui/HeroCard';
 import { formatGrams, formatNutrient, UNKNOWN_VALUE } from '@/domain/numbers';
 import type { CarbCounts, OptionalNutrient, Totals } from '@/domain/nutrition';
 import { formatTotal } from '@/domain/totalsText';
+import { useLiveAnnouncement } from '@/hooks/useLiveAnnouncement';
 import { SPACING } from '@/theme/tokens';
 
 const STATS: [OptionalNutrient, string][] = [
@@ -33,6 +35,7 @@ function CarbCount({ label, grams }: { label: string; grams: number | null }): R
 
 /** Both counts, side by side, for a `HeroCard`. Null shows dashes. */
 export function CarbCountPair({ counts }: { counts: CarbCounts | null }): ReactNode {
+  useLiveAnnouncement(counts ? describeCarbCounts(counts) : '');
   return (
     <View aria-live="polite" style={styles.counts}>
       <CarbCount label="Carbs" grams={counts?.carbs ?? null} />

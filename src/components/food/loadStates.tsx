@@ -25,7 +25,7 @@ export function CatalogErrorState({ onRetry }: { onRetry(): void }): ReactNode {
     <EmptyState
       icon="alert-circle-outline"
       title="The food database didn’t open"
-      message="Your diary is safe, and Quick add still works. Check that your phone has free space, then try again."
+      message="Your diary is safe, and Quick add and My foods still work. Check that your phone has free space, then try again."
     >
       <Button label="Retry" onPress={onRetry} />
     </EmptyState>

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  text: { flexGrow: 1, flexBasis: '55%' },
 });

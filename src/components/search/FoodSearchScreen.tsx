@@ -41,7 +41,7 @@ export function FoodSearchScreen({ header, footer, target, meal, onAdd }: Props)
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
   const [restaurant, setRestaurant] = useState<string>();
-  const { inputProps, selectAll } = useSelectAll(query, setQuery);
+  const { inputProps, selectAll, releaseSelection } = useSelectAll(query, setQuery);
   const input = useRef<TextInput>(null);
   const hasAutoFocused = useRef(false);
 
@@ -109,6 +109,7 @@ export function FoodSearchScreen({ header, footer, target, meal, onAdd }: Props)
           <SearchField
             {...inputProps}
             ref={input}
+            onBlur={releaseSelection}
             maxLength={MAX_QUERY_LENGTH}
             placeholder={restaurant ? `Search ${restaurant}` : 'Food, brand or restaurant'}
             onScanPress={openScanner}

@@ -5,6 +5,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { FoodAmount } from '@/domain/diary';
+import { getFoodLabel } from '@/domain/food';
 import { formatCount } from '@/domain/numbers';
 import type { Settings } from '@/domain/settings';
 import type { SearchResult } from '@/foods/searchTypes';
@@ -77,7 +78,7 @@ function renderResult({ result, isFavorite, settings, onOpen, onAdd }: Props): R
       onPress={() => onOpen(result)}
       trailing={
         <AddButton
-          name={summary.name}
+          name={isFood ? getFoodLabel(result.food) : summary.name}
           onAdd={() => onAdd(isFood ? [result.amount] : result.preset.items)}
         />
       }

@@ -9,6 +9,7 @@ import { getGoalStatus } from '@/domain/goals';
 import { formatCount } from '@/domain/numbers';
 import { getHeadlineCount, getTotals } from '@/domain/nutrition';
 import { formatProgress } from '@/domain/totalsText';
+import { useLiveAnnouncement } from '@/hooks/useLiveAnnouncement';
 import { useSettings } from '@/hooks/useSettings';
 import { undoLastAction, useSnackbar } from '@/stores/snackbar';
 import { GOAL_COLORS } from '@/theme/goalColors';
@@ -31,13 +32,15 @@ export function RunningTotal({ name, amounts, goalGrams, onDone }: Props): React
   const totals = getTotals(amounts);
   const totalGrams = getHeadlineCount(totals, headline);
   const progress = formatProgress(totalGrams, goalGrams);
+  const description = `${name} so far: ${progress}`;
+  useLiveAnnouncement(description);
   return (
     <View style={styles.bar}>
       <View
         accessible
         role="group"
         aria-live="polite"
-        aria-label={`${name} so far: ${progress}`}
+        aria-label={description}
         style={styles.total}
       >
         <AppText

@@ -11,7 +11,7 @@ import { formatPortionSize } from '@/domain/portionText';
 import { findServingOption, stepQuantity } from '@/domain/servings';
 import { getDisplayUnit, MEASURE_UNITS, type UnitSystem } from '@/domain/units';
 import type { PortionForm } from '@/hooks/usePortionForm';
-import { useSelectAll } from '@/hooks/useSelectAll';
+import { SELECTS_NATIVELY_ON_FOCUS, useSelectAll } from '@/hooks/useSelectAll';
 import { createStylesHook } from '@/theme/ThemeProvider';
 import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
@@ -25,7 +25,10 @@ interface Props {
 export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactNode {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const { inputProps, selectAll } = useSelectAll(form.quantityText, form.setQuantityText);
+  const { inputProps, selectAll, releaseSelection } = useSelectAll(
+    form.quantityText,
+    form.setQuantityText,
+  );
   const { portion, option } = form;
   const displayUnit = food.basis === 'count' ? null : getDisplayUnit(food.basis, units);
   const size = portion && formatPortionSize(portion, food.basis, units);
@@ -57,7 +60,9 @@ export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactN
           accessibilityLabel="Quantity"
           inputMode="decimal"
           autoFocus={autoFocus}
-          selectTextOnFocus
+          selectTextOnFocus={SELECTS_NATIVELY_ON_FOCUS}
+          onFocus={selectAll}
+          onBlur={releaseSelection}
           maxFontSizeMultiplier={MAX_FONT_SCALES.title}
           {...inputProps}
           style={[styles.input, form.error !== undefined && styles.invalidInput]}

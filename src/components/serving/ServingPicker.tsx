@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { returnToToday } from '@/components/food/navigation';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,7 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { usePortionForm } from '@/hooks/usePortionForm';
 import { useScheduleForm } from '@/hooks/useScheduleForm';
 import { useSearchSlot } from '@/hooks/useSearchSlot';
-import { selectDate, startSearchSession } from '@/stores/diaryView';
+import { selectDate, selectSearchMeal, startSearchSession } from '@/stores/diaryView';
 
 import { FoodHeading, FoodScreenHeader } from './FoodHeading';
 import { FoodNotices } from './FoodNotices';
@@ -28,7 +29,8 @@ interface Props extends SuggestedFood {
 export function ServingPicker({ food, portion, barcode }: Props): ReactNode {
   const portionForm = usePortionForm(portion);
   const scheduleForm = useScheduleForm(useSearchSlot());
-  const submitAndLeave = useFormExit(portionForm.isDirty);
+  const submitAndLeave = useFormExit(portionForm.isDirty || scheduleForm.isDirty);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { logAmounts } = useEntryActions();
   const { date, meal } = scheduleForm.getSchedule();
 
@@ -46,7 +48,19 @@ export function ServingPicker({ food, portion, barcode }: Props): ReactNode {
     router.dismissTo('/search');
   }
 
+  /** The picker opens afresh after a correction, with the date and meal of Search. */
+  function keepSlot(): void {
+    selectDate(date);
+    selectSearchMeal(meal);
+  }
+
+  function editFood(): void {
+    keepSlot();
+    router.navigate({ pathname: '/custom-food', params: { id: food.id } });
+  }
+
   function copyFood(): void {
+    keepSlot();
     submitAndLeave(
       () => true,
       () =>
@@ -66,11 +80,13 @@ export function ServingPicker({ food, portion, barcode }: Props): ReactNode {
             label={`Add to ${MEAL_LABELS[meal]}`}
             onPress={() => submitAndLeave(addEntry, () => returnToToday(date))}
           />
-          <Button
-            variant="text"
-            label="Add and keep searching"
-            onPress={() => submitAndLeave(addEntry, returnToSearch)}
-          />
+          {!isKeyboardVisible && (
+            <Button
+              variant="text"
+              label="Add and keep searching"
+              onPress={() => submitAndLeave(addEntry, returnToSearch)}
+            />
+          )}
         </>
       }
     >
@@ -80,12 +96,7 @@ export function ServingPicker({ food, portion, barcode }: Props): ReactNode {
       <GoalFitCard food={food} form={portionForm} slot={{ date, meal }} />
       <ScheduleCard form={scheduleForm} />
       {food.source === 'custom' ? (
-        <Button
-          variant="text"
-          icon="create-outline"
-          label="Edit this food"
-          onPress={() => router.navigate({ pathname: '/custom-food', params: { id: food.id } })}
-        />
+        <Button variant="text" icon="create-outline" label="Edit this food" onPress={editFood} />
       ) : (
         <Button
           variant="text"

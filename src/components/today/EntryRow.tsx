@@ -53,7 +53,7 @@ export function EntryRow({ entry, settings }: Props): ReactNode {
       renderRightActions={() => <DeleteBackdrop />}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={deleteOrCloseRow}
+      onSwipeableWillOpen={deleteOrCloseRow}
     >
       <Pressable
         role="button"

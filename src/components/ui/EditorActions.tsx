@@ -9,14 +9,13 @@ interface Props {
   onSave(): void;
   /** Omitted for something that has not been saved yet. */
   onDelete?(): void;
-  deleteLabel?: string;
 }
 
 /** The footer of an editor: Delete beside Save. */
-export function EditorActions({ onSave, onDelete, deleteLabel = 'Delete' }: Props): ReactNode {
+export function EditorActions({ onSave, onDelete }: Props): ReactNode {
   return (
     <View style={styles.actions}>
-      {onDelete && <Button variant="danger" label={deleteLabel} onPress={onDelete} />}
+      {onDelete && <Button variant="danger" label="Delete" onPress={onDelete} />}
       <View style={styles.save}>
         <Button label="Save" onPress={onSave} />
       </View>

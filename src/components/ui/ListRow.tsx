@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexBasis: 96 },
 });

@@ -2,7 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/ThemeProvider';
@@ -40,6 +44,8 @@ export function Screen({
   const isFocused = useIsFocused();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottomInset = tabBarHeight ?? insets.bottom;
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (
@@ -50,7 +56,9 @@ export function Screen({
         </View>
       )}
       {hasOwnList ? (
-        <View style={styles.body}>{children}</View>
+        <View style={[styles.body, { marginBottom: Math.max(0, keyboardHeight - bottomInset) }]}>
+          {children}
+        </View>
       ) : (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
@@ -61,7 +69,7 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       )}
-      <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
         <FontScaleLimit value={BAR_FONT_SCALE_LIMIT}>
           {isFocused && (
             <View style={screenStyles.column}>

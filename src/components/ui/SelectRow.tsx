@@ -71,6 +71,7 @@ function DropdownRow<Value extends string>(props: ChoiceProps<Value>): ReactNode
         testID={`${label} picker`}
         accessibilityLabel={label}
         mode="dropdown"
+        numberOfLines={3}
         selectedValue={value}
         onValueChange={(selectedValue) => selectedValue !== value && onChange(selectedValue)}
         style={styles.dropdown}

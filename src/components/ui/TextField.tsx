@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { SELECTS_NATIVELY_ON_FOCUS, useSelectAll } from '@/hooks/useSelectAll';
 import { createStylesHook, useTheme } from '@/theme/ThemeProvider';
 import { FONTS, RADIUS, SPACING } from '@/theme/tokens';
 
@@ -14,17 +15,17 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   suffix?: string;
   /** Opens the decimal keypad and selects the text on focus. */
   isNumeric?: boolean;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, error, suffix, isNumeric, containerStyle, onFocus, onBlur, ...inputProps } = props;
+  const { label, error, suffix, isNumeric, onFocus, onBlur, ...inputProps } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const selection = useSelectAll(props.value, props.onChangeText);
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <AppText variant="caption" weight="semibold" color="textSecondary" aria-hidden>
         {label}
       </AppText>
@@ -32,16 +33,19 @@ export function TextField(props: TextFieldProps): ReactNode {
         <TextInput
           accessibilityLabel={label}
           inputMode={isNumeric ? 'decimal' : undefined}
-          selectTextOnFocus={isNumeric}
+          selectTextOnFocus={isNumeric && SELECTS_NATIVELY_ON_FOCUS}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALES.large}
           {...inputProps}
+          {...selection.inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            if (isNumeric) selection.selectAll();
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            selection.releaseSelection();
             onBlur?.(event);
           }}
           style={styles.input}

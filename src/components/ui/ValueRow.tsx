@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginLeft: 'auto',
   },
-  valueText: { flexShrink: 1 },
+  valueText: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { amountArbitrary } from '@dev/testing/arbitraries';
 import { createTestAmount } from '@dev/testing/fixtures';
