@@ -15,7 +15,7 @@ import { createTestCustomFood } from '@dev/testing/fixtures';
 import { PREVIEW_DATE } from './preview';
 
 /** Returns the default serving of the first search result of each query. */
-export function findAmounts(queries: string[]): Promise<FoodAmount[]> {
+function findAmounts(queries: string[]): Promise<FoodAmount[]> {
   const catalog = openNodeCatalog();
   return Promise.all(
     queries.map(async (query) => {

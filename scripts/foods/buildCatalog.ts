@@ -17,7 +17,7 @@ import { createVendorProfiles } from './vendorProfiles';
 import { writeCatalog } from './writeCatalog';
 
 /** Raise this whenever the sources, the curation or the file format change. */
-export const DB_VERSION = 1;
+const DB_VERSION = 1;
 
 export interface BuildOptions {
   edition: CatalogInfo['edition'];

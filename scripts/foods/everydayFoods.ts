@@ -44,7 +44,7 @@ export const EVERYDAY_FOODS = new Map(
 );
 
 /** By FNDDS food code: dishes and drinks that SR28 lacks. They keep FNDDS's portions. */
-export const EVERYDAY_DISHES = new Map(
+const EVERYDAY_DISHES = new Map(
   readCurationTable('everydayDishes.csv', [
     'fndds_code',
     'name',

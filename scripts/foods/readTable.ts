@@ -8,7 +8,7 @@ import { readSheet } from 'read-excel-file/node';
 
 export type Row<Column extends string> = Record<Column, string>;
 
-export const CURATION_DIRECTORY = path.join(__dirname, 'curation');
+const CURATION_DIRECTORY = path.join(__dirname, 'curation');
 
 /** Returns a function that selects `columns` from a row. Throws when `header` lacks one. */
 function createRowMapper<Column extends string>(

@@ -4,7 +4,7 @@ import { splitWords } from '@/domain/searchText';
 import { memoize } from './collections';
 import { readCurationTable, splitList } from './readTable';
 import type { Vendor } from './sourceFood';
-import { tidyText } from './text/casing';
+import { normalizeText } from './text/casing';
 import { listLeadingPhrases } from './text/productName';
 
 export interface WellKnownVendor extends Vendor {
@@ -76,7 +76,9 @@ export function findLeadingVendor(
 
 /** Returns the brand that a label's brand or company name stands for, or null for a placeholder. */
 export const createBrand = memoize((publishedName): Vendor | null => {
-  const name = tidyText(tidyText(publishedName).replace(LEGAL_SUFFIX, '').replace(/^!+/, ''));
+  const name = normalizeText(
+    normalizeText(publishedName).replace(LEGAL_SUFFIX, '').replace(/^!+/, ''),
+  );
   const key = getVendorKey(name);
   if (key === '' || PLACEHOLDER_BRAND.test(name)) return null;
   return findWellKnownVendor('brand', key) ?? { source: 'brand', name };

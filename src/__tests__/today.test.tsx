@@ -108,7 +108,7 @@ describe('the clock', () => {
 describe('deleting', () => {
   test('deletes an entry that is swiped open', async () => {
     await renderBreakfast();
-    act(() => screen.UNSAFE_getAllByType(Swipeable)[0]!.props.onSwipeableWillOpen());
+    await act(async () => screen.UNSAFE_getAllByType(Swipeable)[0]!.props.onSwipeableWillOpen());
     expect(getDayTotal()).toBe('9.0 g carbs, 9.0 g net');
   });
 

@@ -3,7 +3,7 @@ import type { Basis, FoodSource } from '@/domain/food';
 import { isStopWord } from '@/domain/searchText';
 
 /** The catalog stores an index into this list, so new datasets go at its end. */
-export const DATASETS = [
+const DATASETS = [
   { prefix: 'sr28', idLength: 5, publisher: 'USDA', menuYear: 2015 },
   { prefix: 'fndds', idLength: 1, publisher: 'USDA', menuYear: 2023 },
   { prefix: 'fdc', idLength: 1, publisher: 'USDA', menuYear: null },

@@ -3,7 +3,7 @@ import { formatDate, shiftDate, type DateRange } from './dates';
 export type ExportFormat = 'csv' | 'pdf';
 
 /** The phone lays out the whole report in memory, at about two days a page. */
-export const MAX_REPORT_DAY_COUNT = 180;
+const MAX_REPORT_DAY_COUNT = 180;
 
 /** Formats `range` as "Jan 7, 2027 – Jan 13, 2027", or as one date when it has one day. */
 export function formatDateRange({ from, to }: DateRange): string {

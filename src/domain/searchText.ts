@@ -12,7 +12,7 @@ export interface QueryTerm {
   isOptional: boolean;
 }
 
-const MAX_QUERY_LENGTH = 120;
+export const MAX_QUERY_LENGTH = 120;
 const MAX_QUERY_WORD_COUNT = 12;
 const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'w', 'with']);
 

@@ -74,7 +74,7 @@ export function createFoodAmount(food: Food, portion: Portion): FoodAmount {
 }
 
 /** Expresses the portion of `saved` in terms of `food`, or returns null when that is impossible. */
-export function carryOverPortion(saved: FoodAmount, food: FoodSnapshot): Portion | null {
+function carryOverPortion(saved: FoodAmount, food: FoodSnapshot): Portion | null {
   const { servingLabel, grams, quantity, foodSnapshot } = saved;
   const option = findServingOption(food, servingLabel);
   if (option) return { servingLabel, grams: option.grams, quantity };
@@ -87,6 +87,7 @@ export function carryOverPortion(saved: FoodAmount, food: FoodSnapshot): Portion
     const serving = food.servings.find(({ label }) => label === savedServing.label);
     if (!serving) continue;
     const servingCount = removeFloatNoise((grams * quantity) / savedServing.grams);
+    if (servingCount > getQuantityRange(serving.label).max) continue;
     return { servingLabel: serving.label, grams: serving.grams, quantity: servingCount };
   }
 

@@ -5,7 +5,7 @@ import { parseNumber } from './parseNumber';
 export type UnitSystem = 'metric' | 'us';
 
 export const GRAMS_PER_OUNCE = 28.35;
-export const MILLILITERS_PER_FLUID_OUNCE = 29.57;
+const MILLILITERS_PER_FLUID_OUNCE = 29.57;
 
 export type MeasureUnit = 'g' | 'oz' | 'ml' | 'fl oz';
 

@@ -1,6 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
-import type { Database, Writer } from '@/db/userStore';
+import type { Database, UserStore, Writer } from '@/db/userStore';
 import { showSnackbar } from '@/stores/snackbar';
 
 import { useRuntime } from './useRuntime';
@@ -11,16 +12,33 @@ export function useDatabaseVersion(): number {
   return useSyncExternalStore(store.subscribe, store.getVersion);
 }
 
-/** Returns `read(db, ...args)`, and reads again after each write. `read` must be a stable function. */
+/** Returns a function that calls `read` once per write. Unchanged parts keep their identity. */
+function createCachedReader<Result>(store: UserStore, read: () => Result): () => Result {
+  let cache: { version: number; result: Result } | undefined;
+  return () => {
+    const version = store.getVersion();
+    if (cache?.version !== version)
+      cache = { version, result: replaceEqualDeep(cache?.result, read()) };
+    return cache.result;
+  };
+}
+
+/**
+ * Returns `read(db, ...args)`, and renders again when a write changes that result. `read` must be a
+ * stable function.
+ */
 export function useDatabaseQuery<Args extends (string | number | null | undefined)[], Result>(
   read: (db: Database, ...args: Args) => Result,
   ...args: Args
 ): Result {
-  const { db } = useRuntime().store;
-  const version = useDatabaseVersion();
+  const { store } = useRuntime();
   const argsKey = JSON.stringify(args);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `argsKey` stands for `args`, and `version` invalidates the result.
-  return useMemo(() => read(db, ...args), [db, read, argsKey, version]);
+  const getResult = useMemo(
+    () => createCachedReader(store, () => read(store.db, ...args)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `argsKey` stands for `args`.
+    [store, read, argsKey],
+  );
+  return useSyncExternalStore(store.subscribe, getResult);
 }
 
 export type WriteResult<Value> = { ok: true; value: Value } | { ok: false };

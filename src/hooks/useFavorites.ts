@@ -1,11 +1,11 @@
-import { addFavorite, getFavoriteIds, removeFavorite } from '@/db/repositories/favorites';
+import { addFavorite, listFavoriteIds, removeFavorite } from '@/db/repositories/favorites';
 import type { FoodSnapshot } from '@/domain/food';
 import { playConfirmationHaptic } from '@/services/haptics';
 
 import { useDatabaseQuery, useWrite } from './useDatabase';
 
-export function useFavoriteIds(): Set<string> {
-  return useDatabaseQuery(getFavoriteIds);
+export function useFavoriteIds(): string[] {
+  return useDatabaseQuery(listFavoriteIds);
 }
 
 interface FavoriteToggle {
@@ -15,7 +15,7 @@ interface FavoriteToggle {
 
 export function useFavoriteToggle(foodId: string, food: FoodSnapshot): FavoriteToggle {
   const write = useWrite();
-  const isFavorite = useFavoriteIds().has(foodId);
+  const isFavorite = useFavoriteIds().includes(foodId);
   return {
     isFavorite,
     toggleFavorite() {

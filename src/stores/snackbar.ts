@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export const SNACKBAR_DURATION_MS = 5000;
+const SNACKBAR_DURATION_MS = 5000;
 
 export interface SnackbarMessage {
   text: string;

@@ -17,7 +17,7 @@ import {
   type SourceNutrients,
   type Vendor,
 } from '../sourceFood';
-import { tidyText } from '../text/casing';
+import { normalizeText } from '../text/casing';
 import { createProductName } from '../text/productName';
 import { createServingLabel } from '../text/servingLabel';
 import { createBrand, findLeadingVendor, listVendorKeys } from '../vendorNames';
@@ -157,7 +157,7 @@ async function readCurrentProducts(
 
 /** Without a brand name, a well-known brand that starts the description beats the owner's name. */
 function chooseBrand({ brand, owner }: Product, description: string): Vendor | null {
-  return brand ?? findLeadingVendor('brand', tidyText(description))?.vendor ?? owner;
+  return brand ?? findLeadingVendor('brand', normalizeText(description))?.vendor ?? owner;
 }
 
 const categorize = createCategorizer('fdc');

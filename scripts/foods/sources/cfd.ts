@@ -9,7 +9,7 @@ import { parseAmount, parseSourceId, readCsvRows, readCurationTable, type Row } 
 import { createCountServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, RejectRow, SourceFood } from '../sourceFood';
-import { tidyText, toSentenceCase } from '../text/casing';
+import { normalizeText, toSentenceCase } from '../text/casing';
 import { GENERIC_SERVING_LABEL } from '../text/servingLabel';
 import { findRejectionReason } from '../validateFood';
 import { CHAIN_ROWS } from '../vendorNames';
@@ -47,7 +47,7 @@ function parseKnownAmount(cell: string): number | null {
 /** Names are slugs, in which "&" became "and" and other punctuation was dropped. */
 function restorePunctuation(slug: string): string {
   return toSentenceCase(
-    tidyText(slug)
+    normalizeText(slug)
       .replace(/\b(m|pb|a)and(ms?|j|w)\b/g, '$1&$2')
       .replace(/\b([12]) milk\b/g, '$1% milk')
       .replace(/\b1 ([2348]) (?=(lb|pound|sheet|chicken|rack)\b)/g, '1/$1 '),

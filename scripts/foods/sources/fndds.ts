@@ -9,7 +9,7 @@ import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTabl
 import { createServing } from '../servings';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, SourceFood } from '../sourceFood';
-import { tidyText, toSentenceCase } from '../text/casing';
+import { normalizeText, toSentenceCase } from '../text/casing';
 import { createServingLabel } from '../text/servingLabel';
 import { findWellKnownVendor, getVendorKey } from '../vendorNames';
 
@@ -69,7 +69,7 @@ function createServings(rows: Row<(typeof PORTION_COLUMNS)[number]>[]): Serving[
 
 /** Moves a chain out of a name such as "Big Mac (McDonalds)". */
 function parseDescription(description: string): Pick<SourceFood, 'name' | 'vendor'> {
-  const name = tidyText(description.replace(UNSPECIFIED, '')).replace(
+  const name = normalizeText(description.replace(UNSPECIFIED, '')).replace(
     /^Baby Toddler/,
     'Baby or toddler',
   );

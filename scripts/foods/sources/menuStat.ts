@@ -6,7 +6,7 @@ import { createCategorizer } from '../categorize';
 import { parseAmount, parseSourceId, readSheetRows, type Row } from '../readTable';
 import { SOURCE_FILES } from '../sourceFiles';
 import type { Importer, RejectRow, SourceFood } from '../sourceFood';
-import { tidyText, toSentenceCase } from '../text/casing';
+import { normalizeText, toSentenceCase } from '../text/casing';
 import { removeLeadingBrand } from '../text/productName';
 import { GENERIC_SERVING_LABEL } from '../text/servingLabel';
 import { CHAIN_ROWS, getVendorKey } from '../vendorNames';
@@ -81,10 +81,10 @@ function createItemName(
 }
 
 function createItem(row: Row<(typeof COLUMNS)[number]>, chainName: string): MenuItem {
-  const itemName = tidyText(row.item_name);
-  const description = tidyText(row.item_description);
+  const itemName = normalizeText(row.item_name);
+  const description = normalizeText(row.item_description);
   const qualifier = description.startsWith(itemName)
-    ? tidyText(description.slice(itemName.length))
+    ? normalizeText(description.slice(itemName.length))
     : '';
   const name = createItemName(itemName, qualifier, row.food_category, chainName);
   const portion = parsePortion(row);
@@ -157,7 +157,7 @@ function resolveNamesakes(items: MenuItem[], rejectRow: RejectRow): SourceFood[]
     }
     return group.map(({ food }) => ({
       ...food,
-      name: toSentenceCase(tidyText(`${food.name}, ${text}`)),
+      name: toSentenceCase(normalizeText(`${food.name}, ${text}`)),
     }));
   });
 }

@@ -3,7 +3,7 @@ import { MEASURE_UNITS } from '@/domain/units';
 import { parseAmount, type Row } from '../readTable';
 import { createCountServing, createServing } from '../servings';
 import type { SourceFood } from '../sourceFood';
-import { capitalizeFirstLetter, tidyText } from '../text/casing';
+import { capitalizeFirstLetter, normalizeText } from '../text/casing';
 import { GENERIC_SERVING_LABEL, createServingLabel, formatAmount } from '../text/servingLabel';
 
 export const SERVING_COLUMNS = [
@@ -29,7 +29,7 @@ function isPizza(row: ServingRow): boolean {
 
 /** Returns the label for the published count or household measure, or null when it has none. */
 function findHouseholdLabel(row: ServingRow, amount: number | null, unit: string): string | null {
-  const household = tidyText(row.serving_size_household);
+  const household = normalizeText(row.serving_size_household);
   // "12 servings" is what the whole order feeds, and the values are for all of it.
   if (/\d servings$/i.test(household)) return '1 order';
   // On a pizza, "8 slices" is how it is cut, and the values are for one of them.

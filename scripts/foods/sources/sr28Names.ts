@@ -1,6 +1,6 @@
 import { readCurationTable } from '../readTable';
 import type { SourceFood, Vendor } from '../sourceFood';
-import { capitalizeProperNames, tidyText, toSentenceCase, toTitleCase } from '../text/casing';
+import { capitalizeProperNames, normalizeText, toSentenceCase, toTitleCase } from '../text/casing';
 import { createProductName } from '../text/productName';
 import { createBrand, findLeadingVendor, getVendorKey, listVendorKeys } from '../vendorNames';
 
@@ -45,10 +45,10 @@ function findBrand(text: string): Vendor | null {
 export function parseSr28Description(
   publishedDescription: string,
 ): Pick<SourceFood, 'name' | 'vendor'> {
-  const description = tidyText(publishedDescription.replace(COMMODITY_NOTE, ''));
+  const description = normalizeText(publishedDescription.replace(COMMODITY_NOTE, ''));
   const text = description.replace(HEADING, '').replace(PARENT_COMPANY, '');
   const chain = /^\S*[A-Z][A-Z.]/.test(text) ? findLeadingVendor('restaurant', text) : undefined;
-  if (chain) return { vendor: chain.vendor, name: toSentenceCase(tidyText(chain.rest)) };
+  if (chain) return { vendor: chain.vendor, name: toSentenceCase(normalizeText(chain.rest)) };
 
   const brand = findBrand(text);
   if (!brand) return { vendor: null, name: createPlainName(description) };

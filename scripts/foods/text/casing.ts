@@ -17,7 +17,7 @@ const PROPER_NAME = new RegExp(
 );
 
 /** Collapses spaces, unifies quotes and removes trademark signs and stray separators. */
-export function tidyText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .replace(/[®™©*†\p{C}\uFFFD]/gu, (character) => (/\s/.test(character) ? ' ' : ''))
     .replace(/[’‘`´]/g, "'")

@@ -2,7 +2,7 @@ import { createVendorKey } from '@/catalog/format';
 import { splitStems, splitWords } from '@/domain/searchText';
 
 import { keepFirstByKey } from '../collections';
-import { tidyText, toSentenceCase } from './casing';
+import { normalizeText, toSentenceCase } from './casing';
 
 const SIZE =
   /\(?(?<![\w.])(?:\d+ ?[-/x] ?)*\d*\.?\d+[ -]?(?:fl\.? ?oz|fluid ounces?|fo|oz|onz|oza|ounces?|lbs?|pounds?|ct|count|pk|pack|ml|liters?|litres?|ltr|l|gal|gallons?|quarts?|qt|kg|grm|ea|g(?!,? (?:of )?(?:protein|net|sugar|fiber|total|fat)))\b\.?\)?/gi;
@@ -15,7 +15,7 @@ const TRAILING_PACKAGING =
 function removePackageSize(text: string): string {
   const sizeIndex = text.search(SIZE);
   if (sizeIndex < 0) return text;
-  const start = tidyText(text.slice(0, sizeIndex)).replace(TRAILING_PACKAGING, '');
+  const start = normalizeText(text.slice(0, sizeIndex)).replace(TRAILING_PACKAGING, '');
   const end = text.slice(sizeIndex).replace(SIZE, '');
   return `${start} ${start === '' ? end : end.replace(PACKAGING, '')}`;
 }
@@ -57,10 +57,12 @@ export function removeLeadingBrand(segments: string[], brandKeys: string[]): str
  * a leading brand. `brandKeys` are the vendor keys of the brand's spellings.
  */
 export function createProductName(description: string, brandKeys: string[]): string {
-  const text = tidyText(description);
-  const segments = tidyText(removePackageSize(text).replace(TRAILING_PACKAGING, '')).split(', ');
+  const text = normalizeText(description);
+  const segments = normalizeText(removePackageSize(text).replace(TRAILING_PACKAGING, '')).split(
+    ', ',
+  );
   const name = removeRepeatedSegments(removeLeadingBrand(segments, brandKeys)).join(', ');
-  return toSentenceCase(tidyText(name) || text);
+  return toSentenceCase(normalizeText(name) || text);
 }
 
 const VAGUE_NAME =

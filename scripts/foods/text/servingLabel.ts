@@ -1,7 +1,7 @@
 import { formatDecimal } from '@/domain/numbers';
 import { parseNumber } from '@/domain/parseNumber';
 
-import { tidyText } from './casing';
+import { normalizeText } from './casing';
 
 export const GENERIC_SERVING_LABEL = '1 serving';
 
@@ -62,12 +62,12 @@ function removeUnclosedParenthesis(text: string): string {
 export function createServingLabel(text: string): string | null {
   const standardText = SPELLINGS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    tidyText(text).toLowerCase(),
+    normalizeText(text).toLowerCase(),
   );
   const [, amountText = '', rest = ''] =
     LEADING_AMOUNT.exec(standardText.replace(METRIC_AMOUNT, '').trim()) ?? [];
   const amount = parseNumber(amountText.replace('-', ' '));
-  const unit = tidyText(
+  const unit = normalizeText(
     removeUnclosedParenthesis(rest)
       .replace(/\( +/g, '(')
       .replace(/[ /,]+\)/g, ')'),

@@ -9,13 +9,12 @@ import type { ChoiceOption } from '@/components/ui/choice';
 import { Screen } from '@/components/ui/Screen';
 import type { FoodAmount } from '@/domain/diary';
 import type { Meal } from '@/domain/meals';
+import { MAX_QUERY_LENGTH } from '@/domain/searchText';
 import type { SearchFilter, SearchResult } from '@/foods/searchTypes';
 import { useSelectAll } from '@/hooks/useSelectAll';
 
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
-
-const MAX_QUERY_LENGTH = 120;
 
 const FILTER_OPTIONS: ChoiceOption<SearchFilter>[] = [
   { value: 'all', label: 'All' },

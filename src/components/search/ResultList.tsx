@@ -64,7 +64,7 @@ export function ResultList({ request, target, onOpen, onAdd, onSearchAll }: Prop
           result={item}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
-          isFavorite={favoriteIds.has(item.key)}
+          isFavorite={favoriteIds.includes(item.key)}
           settings={settings}
           onOpen={onOpen}
           onAdd={onAdd}

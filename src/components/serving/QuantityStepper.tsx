@@ -33,7 +33,7 @@ export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactN
   const displayUnit = food.basis === 'count' ? null : getDisplayUnit(food.basis, units);
   const size = portion && formatPortionSize(portion, food.basis, units);
 
-  function step(direction: 1 | -1): void {
+  function changeQuantity(direction: 1 | -1): void {
     const current = portion ?? { servingLabel: option.label, grams: option.grams, quantity: 0 };
     const quantity = stepQuantity(current, direction);
     if (quantity > 0) form.setPortion({ ...current, quantity });
@@ -53,7 +53,7 @@ export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactN
           icon="remove"
           variant="soft"
           accessibilityLabel="Decrease quantity"
-          onPress={() => step(-1)}
+          onPress={() => changeQuantity(-1)}
         />
         <TextInput
           ref={input}
@@ -71,7 +71,7 @@ export function QuantityStepper({ food, form, units, autoFocus }: Props): ReactN
           icon="add"
           variant="soft"
           accessibilityLabel="Increase quantity"
-          onPress={() => step(1)}
+          onPress={() => changeQuantity(1)}
         />
       </View>
       {form.error !== undefined && (

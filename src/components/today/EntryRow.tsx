@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -31,7 +31,7 @@ interface Props {
   settings: Settings;
 }
 
-export function EntryRow({ entry, settings }: Props): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, settings }: Props): ReactNode {
   const styles = useStyles();
   const { deleteEntry } = useEntryActions();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -69,7 +69,7 @@ export function EntryRow({ entry, settings }: Props): ReactNode {
       </Pressable>
     </Swipeable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +17,7 @@ interface Props {
   today: LocalDate;
 }
 
-export function WeekStrip({ selectedDate, today }: Props): ReactNode {
+export const WeekStrip = memo(function WeekStrip({ selectedDate, today }: Props): ReactNode {
   const styles = useStyles();
   const week = getWeekRange(selectedDate);
   const loggedDates = useLoggedDates(week);
@@ -61,7 +61,7 @@ export function WeekStrip({ selectedDate, today }: Props): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   strip: { flexDirection: 'row', gap: SPACING.xs },

@@ -17,9 +17,9 @@ export function listFavorites(db: Database): Favorite[] {
     .all();
 }
 
-export function getFavoriteIds(db: Database): Set<string> {
+export function listFavoriteIds(db: Database): string[] {
   const rows = db.select({ id: favorites.id }).from(favorites).where(whereLive(favorites)).all();
-  return new Set(rows.map((row) => row.id));
+  return rows.map((row) => row.id);
 }
 
 export function addFavorite(writer: Writer, foodId: string, food: FoodSnapshot): void {
