@@ -56,7 +56,7 @@ def start_client(settings):
     """Starts an application with production settings, except for `overrides`."""
     with ExitStack() as stack:
 
-        def start(verifier=None, client_ip="192.0.2.1", **overrides):
+        def start_test_client(verifier=None, client_ip="192.0.2.1", **overrides):
             app = create_app(
                 settings.model_copy(update=overrides), verifier or SandboxReceiptVerifier()
             )
@@ -64,7 +64,7 @@ def start_client(settings):
                 TestClient(app, base_url="https://testserver", client=(client_ip, 50000))
             )
 
-        yield start
+        yield start_test_client
 
 
 @pytest.fixture
@@ -96,21 +96,21 @@ def device_without_add_on(client):
 def run_with_db(settings):
     """Runs `job(db, *arguments)` the way the worker does."""
 
-    async def run(job, *arguments):
+    async def run_job(job, *arguments):
         async with open_database(settings) as session_factory, session_factory() as db:
             await job(db, *arguments)
 
-    return lambda job, *arguments: asyncio.run(run(job, *arguments))
+    return lambda job, *arguments: asyncio.run(run_job(job, *arguments))
 
 
 @pytest.fixture
 def collect_mail(run_with_db):
-    def collect():
+    def deliver_mail():
         mailer = RecordingMailer()
         run_with_db(deliver_due_messages, mailer)
         return mailer.mails
 
-    return collect
+    return deliver_mail
 
 
 @pytest.fixture(scope="session")

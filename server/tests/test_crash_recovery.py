@@ -30,11 +30,11 @@ def cluster():
 def start_server(cluster):
     with ExitStack() as stack:
 
-        def start():
+        def start_server_process():
             server = stack.enter_context(run_server(cluster.url))
             return server, stack.enter_context(create_client(server.base_url))
 
-        yield start
+        yield start_server_process
 
 
 def upload_through_crash(device, crash):

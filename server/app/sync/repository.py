@@ -11,7 +11,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.sync.models import Record
 from app.sync.schemas import Change
 
-MAX_PAGE_RECORDS = 500
 MAX_PAGE_BYTES = 1_000_000
 
 RecordKey = tuple[str, str]
@@ -64,14 +63,16 @@ async def upsert_changes(
     return {(kind, record_id): revision for kind, record_id, revision in result.all()}
 
 
-async def list_changes_after(db: AsyncSession, account_id: UUID, cursor: int) -> list[StoredChange]:
+async def list_changes_after(
+    db: AsyncSession, account_id: UUID, cursor: int, limit: int
+) -> list[StoredChange]:
     """Return one page in revision order. The record that crosses `MAX_PAGE_BYTES` is its last."""
     running_bytes = func.sum(Record.size_bytes).over(order_by=Record.revision, rows=(None, 0))
     candidates = (
         select(Record, (running_bytes - Record.size_bytes).label("preceding_bytes"))
         .where(Record.account_id == account_id, Record.revision > cursor)
         .order_by(Record.revision)
-        .limit(MAX_PAGE_RECORDS)
+        .limit(limit)
         .subquery()
     )
     result = await db.execute(

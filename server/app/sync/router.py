@@ -10,7 +10,7 @@ from app.errors import describe_errors
 from app.schemas import get_current_timestamp
 from app.sync import service
 from app.sync.admission import acquire_sync_slot
-from app.sync.schemas import Cursor, SyncPage, SyncRequest
+from app.sync.schemas import Cursor, PageLimit, SyncPage, SyncRequest
 
 router = APIRouter(tags=["sync"], dependencies=[Depends(acquire_sync_slot, scope="function")])
 
@@ -32,7 +32,8 @@ async def sync_changes(body: SyncRequest, account: EntitledAccount, db: Database
     The page includes the changes that were just stored. One invalid change rejects the whole
     batch with 422, whose `location` holds that change's index.
     """
-    return build_page_response(await service.sync_changes(db, account, body.cursor, body.changes))
+    page = await service.sync_changes(db, account, body.cursor, body.changes, body.limit)
+    return build_page_response(page)
 
 
 @router.get(
@@ -41,10 +42,15 @@ async def sync_changes(body: SyncRequest, account: EntitledAccount, db: Database
     responses=describe_errors(*COMMON_ERRORS, errors.ValidationFailedError),
 )
 async def export_records(
-    account: EntitledAccount, db: Database, cursor: Annotated[Cursor, Query()] = 0
+    account: EntitledAccount,
+    db: Database,
+    cursor: Annotated[Cursor, Query()] = 0,
+    limit: Annotated[PageLimit | None, Query()] = None,
 ) -> Response:
     """Returns every record, tombstones included, one page at a time."""
-    return build_page_response(await service.sync_changes(db, account, cursor, changes=[]))
+    return build_page_response(
+        await service.sync_changes(db, account, cursor, changes=[], limit=limit)
+    )
 
 
 def build_page_response(page: service.Page) -> Response:

@@ -10,11 +10,20 @@ from app.schemas import MAX_SAFE_INTEGER, RequestSchema, ResponseSchema, Timesta
 from app.sync import record_data
 
 MAX_BATCH_CHANGES = 500
+MAX_PAGE_RECORDS = 500
 
 # Ids stay text, so that the app gets back exactly the id that it sent.
 UuidText = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
 Cursor = Annotated[
     int, Field(ge=0, le=MAX_SAFE_INTEGER, description="An account revision; 0 is the start.")
+]
+PageLimit = Annotated[
+    int,
+    Field(
+        ge=1,
+        le=MAX_PAGE_RECORDS,
+        description="The most records after the cursor that the page may hold.",
+    ),
 ]
 
 
@@ -102,6 +111,7 @@ Change = TypeAliasType(
 class SyncRequest(RequestSchema):
     cursor: Cursor
     changes: Annotated[list[Change], Field(max_length=MAX_BATCH_CHANGES)]
+    limit: PageLimit | None = None
 
 
 class SyncPage(ResponseSchema):

@@ -15,7 +15,7 @@ from app.errors import CursorAheadError
 from app.live.notifications import notify_account
 from app.sync import repository
 from app.sync.repository import RecordKey, StoredChange
-from app.sync.schemas import Change
+from app.sync.schemas import MAX_PAGE_RECORDS, Change
 
 
 @dataclass(frozen=True)
@@ -26,7 +26,7 @@ class Page:
 
 
 async def sync_changes(
-    db: AsyncSession, account: Account, cursor: int, changes: list[Change]
+    db: AsyncSession, account: Account, cursor: int, changes: list[Change], limit: int | None
 ) -> Page:
     """Store `changes` and return the page after `cursor` and the winners over lost changes."""
     if cursor > account.revision:
@@ -34,7 +34,9 @@ async def sync_changes(
 
     lost_keys = await push_changes(db, account, changes) if changes else set()
 
-    page_changes = await repository.list_changes_after(db, account.id, cursor)
+    page_changes = await repository.list_changes_after(
+        db, account.id, cursor, limit or MAX_PAGE_RECORDS
+    )
     next_cursor = page_changes[-1].revision if page_changes else cursor
     lost_keys -= {(change.kind, change.id) for change in page_changes}
     winners = await repository.list_changes_by_key(db, account.id, lost_keys)

@@ -8,12 +8,12 @@ NEW_PASSWORD = "a new password"
 
 @pytest.fixture
 def request_code(client, collect_mail):
-    def request(email):
+    def request_reset_code(email):
         client.post("/auth/password-reset", json={"email": email})
         (mail,) = collect_mail()
         return find_reset_code(mail)
 
-    return request
+    return request_reset_code
 
 
 def confirm_reset(device, code, password=NEW_PASSWORD):

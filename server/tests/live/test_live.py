@@ -18,7 +18,7 @@ def client(server_clients):
 
 
 @contextmanager
-def subscribe(client, device):
+def open_subscription(client, device):
     with connect_live_socket(client) as socket:
         socket.send(device.token)
         receive_message(socket)
@@ -46,14 +46,14 @@ def test_first_message_is_the_current_cursor(client, device):
 
 
 def test_message_crosses_two_api_processes(server_clients, device):
-    with subscribe(server_clients[1], device) as socket:
+    with open_subscription(server_clients[1], device) as socket:
         device.sync(build_entry())
 
         assert receive_message(socket) == {"cursor": device.cursor}
 
 
 def test_another_accounts_change_sends_nothing(client, device):
-    with subscribe(client, device) as socket:
+    with open_subscription(client, device) as socket:
         sign_up_with_add_on(client).sync(build_entry(), build_entry())
         device.sync(build_entry())
 
@@ -61,7 +61,7 @@ def test_another_accounts_change_sends_nothing(client, device):
 
 
 def test_change_missed_while_listen_was_disconnected_is_announced(client, device, database_url):
-    with subscribe(client, device) as socket, connect_with_autocommit(database_url) as sql:
+    with open_subscription(client, device) as socket, connect_with_autocommit(database_url) as sql:
         terminated = sql.execute(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
             "WHERE datname = current_database() AND query LIKE 'LISTEN %'"
@@ -89,7 +89,7 @@ def test_account_without_the_add_on_closes_with_4403(client):
 
 @pytest.mark.parametrize("path", ["/auth/logout", "/account/delete"])
 def test_ending_the_session_closes_an_open_socket(client, device, path):
-    with subscribe(client, device) as socket:
+    with open_subscription(client, device) as socket:
         device.post(path, {"password": PASSWORD})
 
         assert receive_close_code(socket) == 4401
@@ -97,7 +97,7 @@ def test_ending_the_session_closes_an_open_socket(client, device, path):
 
 def test_revoking_the_add_on_closes_an_open_socket(client, device, database_url, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", database_url)
-    with subscribe(client, device) as socket:
+    with open_subscription(client, device) as socket:
         run_cli(["revoke", device.email])
 
         assert receive_close_code(socket) == 4403
@@ -105,7 +105,7 @@ def test_revoking_the_add_on_closes_an_open_socket(client, device, database_url,
 
 def test_ending_all_sessions_closes_an_open_socket(client, device, database_url, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", database_url)
-    with subscribe(client, device) as socket:
+    with open_subscription(client, device) as socket:
         run_cli(["end-sessions"])
 
         assert receive_close_code(socket) == 4401

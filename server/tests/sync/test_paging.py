@@ -83,3 +83,39 @@ def test_export_cursor_above_the_revision_returns_409(device):
 @pytest.mark.parametrize("cursor", ["-1", "abc", "1.5", "9" * 30])
 def test_export_rejects_an_invalid_cursor(device, cursor):
     assert get_locations(device.get(f"/sync/export?cursor={cursor}")) == [["query", "cursor"]]
+
+
+def test_sync_page_ends_at_the_limit(device):
+    entries = upload_entries(device, 3)
+
+    page = device.post("/sync", {"cursor": 0, "changes": [], "limit": 2}).json()
+
+    assert (page["changes"], page["hasMore"]) == (entries[:2], True)
+
+
+def test_limit_does_not_drop_a_winner(device):
+    entries = upload_entries(device, 3)
+    body = {"cursor": 0, "changes": [edit_change(entries[2], -1)], "limit": 1}
+
+    assert device.post("/sync", body).json()["changes"] == [entries[0], entries[2]]
+
+
+def test_export_continues_after_a_limited_page(device):
+    entries = upload_entries(device, 3)
+
+    first_page = device.get("/sync/export?limit=2").json()
+    second_page = device.get(f"/sync/export?cursor={first_page['cursor']}&limit=2").json()
+
+    assert [first_page["changes"], second_page["changes"]] == [entries[:2], entries[2:]]
+
+
+@pytest.mark.parametrize("limit", [0, 501, "abc"])
+def test_sync_rejects_an_invalid_limit(device, limit):
+    response = device.post("/sync", {"cursor": 0, "changes": [], "limit": limit})
+
+    assert get_locations(response) == [["body", "limit"]]
+
+
+@pytest.mark.parametrize("limit", [0, 501, "abc"])
+def test_export_rejects_an_invalid_limit(device, limit):
+    assert get_locations(device.get(f"/sync/export?limit={limit}")) == [["query", "limit"]]
