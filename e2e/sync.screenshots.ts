@@ -1,5 +1,7 @@
 import { expect, type Page, type Route } from '@playwright/test';
 
+import { buildEntry } from '@dev/sync/sampleChanges';
+
 import { captureScreen } from './support/captureScreen';
 import { getByLabel } from './support/preview';
 import {
@@ -12,7 +14,6 @@ import {
   tap,
   test,
 } from './syncFixtures';
-import { buildEntry } from './webViewFixtures';
 
 const SYNC_ROUTE = /127\.0\.0\.1:\d+\/sync$/;
 const EXPORT_ROUTE = /\/sync\/export/;
@@ -107,6 +108,27 @@ test('a refused record', async ({ openPhone, account }) => {
   });
   await signInFromSettings(phone, account);
   await captureHeading(phone, '2 items didn’t sync', 'sync-refused');
+});
+
+test('a refused record that was deleted', async ({ openPhone, account }) => {
+  const phone = await openPhone({
+    seed: (store) => {
+      seedEntries('Apple')(store);
+      store.db.run('UPDATE entries SET quantity = 9999, deleted = 1');
+    },
+  });
+  await signInFromSettings(phone, account);
+  await captureHeading(phone, '1 item didn’t sync', 'sync-refused-deleted');
+});
+
+test('a diary from an OS backup', async ({ openPhone }) => {
+  const phone = await openPhone({
+    path: '/sync',
+    seed: (store) => {
+      store.db.run("INSERT INTO sync_state (account_id, cursor) VALUES ('account', 1)");
+    },
+  });
+  await captureHeading(phone, 'Sign in again', 'sync-after-os-backup');
 });
 
 test('restore', async ({ openPhone, account }) => {

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { buildEntry } from '@dev/sync/sampleChanges';
+
 import { getByLabel, PREVIEW_DATE } from './support/preview';
 import {
   createCredentials,
@@ -12,7 +14,7 @@ import {
   test,
   type Credentials,
 } from './syncFixtures';
-import { buildEntry, submitSignIn, type TestAccount } from './webViewFixtures';
+import { submitSignIn, type TestAccount } from './webViewFixtures';
 
 async function signInAndOpenToday(phone: Page, credentials: Credentials) {
   await signInFromSettings(phone, credentials);

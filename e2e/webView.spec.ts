@@ -1,14 +1,8 @@
 import { expect, type WebSocketRoute } from '@playwright/test';
 
-import {
-  buildEntry,
-  buildGoal,
-  openAs,
-  submitSignIn,
-  test,
-  US_NET_SETTINGS,
-  waitForLiveConnection,
-} from './webViewFixtures';
+import { buildEntry, buildGoal, US_NET_SETTINGS } from '@dev/sync/sampleChanges';
+
+import { openAs, submitSignIn, test, waitForLiveConnection } from './webViewFixtures';
 
 const DAY_PATH = '/day/2027-01-10';
 

@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { test as base, expect, type APIRequestContext, type Page } from '@playwright/test';
 
-import type { components } from '../src/api/generated/schema';
+import type { Schemas } from '@/api/types';
+
 import { startTestServer, type TestServer } from './support/server';
 
-type Schemas = components['schemas'];
-
 const PASSWORD = 'correct horse battery';
-const TIMESTAMP = 1_700_000_000_000;
 
 /** An account as the app uses it: through the HTTP API, with a Bearer token. */
 export interface TestAccount {
@@ -68,67 +66,3 @@ export async function openAs(page: Page, account: TestAccount, path: string): Pr
 export async function waitForLiveConnection(page: Page): Promise<void> {
   await expect(page.getByRole('status')).toHaveText('Updates when your phone syncs');
 }
-
-/** Builds an entry of one 182 g apple (25.1 g of carbs, 20.7 g net) at breakfast on 2027-01-10. */
-export function buildEntry(
-  data: Partial<Schemas['EntryData']> = {},
-  food: Partial<Schemas['FoodSnapshot']> = {},
-): Schemas['EntryChange'] {
-  return {
-    kind: 'entry',
-    id: randomUUID(),
-    updatedAt: TIMESTAMP,
-    deleted: false,
-    data: {
-      date: '2027-01-10',
-      time: null,
-      meal: 'breakfast',
-      foodId: null,
-      servingLabel: '1 medium',
-      grams: 182,
-      quantity: 1,
-      createdAt: TIMESTAMP,
-      foodSnapshot: {
-        name: 'Apple',
-        brand: null,
-        restaurant: null,
-        basis: 'mass',
-        servings: [],
-        per100: buildNutrients(13.8, { fiber: 2.4, kcal: 52, protein: 0.3, fat: 0.2 }),
-        carbsExcludeFiber: false,
-        ...food,
-      },
-      ...data,
-    },
-  };
-}
-
-export function buildNutrients(
-  carbs: number,
-  others: Partial<Schemas['Nutrients']> = {},
-): Schemas['Nutrients'] {
-  return {
-    carbs,
-    fiber: null,
-    sugarAlcohol: null,
-    kcal: null,
-    protein: null,
-    fat: null,
-    ...others,
-  };
-}
-
-export function buildGoal(
-  scope: Schemas['GoalData']['scope'],
-  carbs: number,
-  netCarbs = 0,
-): Schemas['GoalChange'] {
-  const data = { effectiveDate: '2027-01-01', scope, carbs, netCarbs };
-  const id = `${data.effectiveDate}:${scope}`;
-  return { kind: 'goal', id, updatedAt: TIMESTAMP, deleted: false, data };
-}
-
-export const US_NET_SETTINGS: Schemas['Change'][] = [
-  { kind: 'setting', id: 'units', updatedAt: TIMESTAMP, deleted: false, data: { value: 'us' } },
-  { kind: 'setting', id: 'headline', updatedAt: TIMESTAMP, deleted: false, data: { value: 'net' } },
-];

@@ -1,16 +1,10 @@
 /** Every page and state of the web view, for the screenshots and the accessibility checks. */
 import { expect, type Page } from '@playwright/test';
 
-import {
-  buildEntry,
-  buildGoal,
-  buildNutrients,
-  openAs,
-  submitSignIn,
-  US_NET_SETTINGS,
-  waitForLiveConnection,
-  type TestAccount,
-} from './webViewFixtures';
+import { buildEntry, buildGoal, US_NET_SETTINGS } from '@dev/sync/sampleChanges';
+import { createNutrients } from '@dev/testing/fixtures';
+
+import { openAs, submitSignIn, waitForLiveConnection, type TestAccount } from './webViewFixtures';
 
 interface StateContext {
   page: Page;
@@ -30,9 +24,9 @@ const GOALS = [
 ];
 
 function buildTypicalDay(): Changes {
-  const latte = buildNutrients(4, { kcal: 40, protein: 2.7, fat: 1.5 });
-  const cheese = buildNutrients(3.4, { kcal: 98, protein: 11.1, fat: 4.3 });
-  const pasta = buildNutrients(19.5, { fiber: 1.8, kcal: 108, protein: 3.8, fat: 1.5 });
+  const latte = createNutrients({ carbs: 4, kcal: 40, protein: 2.7, fat: 1.5 });
+  const cheese = createNutrients({ carbs: 3.4, kcal: 98, protein: 11.1, fat: 4.3 });
+  const pasta = createNutrients({ carbs: 19.5, fiber: 1.8, kcal: 108, protein: 3.8, fat: 1.5 });
   return [
     ...GOALS,
     buildEntry({ time: '07:40' }),
@@ -75,12 +69,16 @@ function buildExtremeDay(): Changes {
     buildGoal('breakfast', 0, 12.5),
     buildEntry(
       { time: '10:15', servingLabel: '1 slice (1/8 of the cake)', quantity: 12.5 },
-      { name, brand: 'The Very Long Bakery Company', per100: buildNutrients(56, { kcal: 420 }) },
+      {
+        name,
+        brand: 'The Very Long Bakery Company',
+        per100: createNutrients({ carbs: 56, kcal: 420 }),
+      },
     ),
     buildEntry({ meal: 'lunch', quantity: 99 }, { name: 'Pneumonoultramicroscopic'.repeat(3) }),
     buildEntry(
       { meal: 'snacks', servingLabel: '1 serving', grams: 100 },
-      { name: 'Quick add', basis: 'count', per100: buildNutrients(15) },
+      { name: 'Quick add', basis: 'count', per100: createNutrients({ carbs: 15 }) },
     ),
   ];
 }

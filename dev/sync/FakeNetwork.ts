@@ -40,6 +40,12 @@ function waitForDelay(delayMs: number, { signal }: InternalAxiosRequestConfig): 
   });
 }
 
+/** Rejects as Android does, with a network error that does not name the timeout. */
+async function rejectAfterTimeout(config: InternalAxiosRequestConfig): Promise<never> {
+  await waitForDelay(config.timeout ?? 0, config);
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}
+
 /** One phone's connection to a `FakeServer`, beneath the real API client. */
 export class FakeNetwork implements Transport {
   /** Every request that the client sent, whether or not it arrived. */
@@ -47,6 +53,8 @@ export class FakeNetwork implements Transport {
   getFault: (request: FakeRequest) => Fault | undefined = () => undefined;
   /** The time from the server's handling of a request to its response's arrival. */
   getLatencyMs: () => number = () => 0;
+  /** As on Android, the timeout covers the transfer of the request and of the response. */
+  bytesPerSecond = Infinity;
 
   private readonly server: FakeServer;
   private isOnline = true;
@@ -78,6 +86,7 @@ export class FakeNetwork implements Transport {
       token: config.headers.Authorization?.toString().replace('Bearer ', ''),
       body: config.data,
       cursor: config.params?.cursor,
+      limit: config.params?.limit,
     };
     this.requests.push(request);
     if (!this.isOnline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
@@ -85,12 +94,14 @@ export class FakeNetwork implements Transport {
     const fault = this.getFault(request);
     if (typeof fault === 'string') {
       if (fault === 'lostResponse') this.server.handleRequest(request);
-      await waitForDelay(config.timeout ?? 0, config);
-      throw new AxiosError('Timeout', AxiosError.ECONNABORTED);
+      return rejectAfterTimeout(config);
     }
     const { status, body } = fault ?? this.server.handleRequest(request);
     const data = JSON.stringify(body) ?? '';
-    await waitForDelay(this.getLatencyMs(), config);
+    const byteCount = Buffer.byteLength(request.body ?? '') + Buffer.byteLength(data);
+    const transferTimeMs = Math.floor((byteCount / this.bytesPerSecond) * 1000);
+    if (transferTimeMs > (config.timeout ?? 0)) return rejectAfterTimeout(config);
+    await waitForDelay(this.getLatencyMs() + transferTimeMs, config);
     return { status, statusText: '', headers: {}, data, config };
   };
 

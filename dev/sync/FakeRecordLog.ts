@@ -26,7 +26,7 @@ export class FakeRecordLog {
   }
 
   /** Stores the winners among `changes`, and returns the page after `cursor`. */
-  exchange(cursor: number, changes: Change[]): SyncPage {
+  exchange(cursor: number, changes: Change[], limit = MAX_PAGE_RECORDS): SyncPage {
     if (cursor > this.revision) throw new FakeHttpError('cursor_ahead');
 
     const lostKeys = new Set<string>();
@@ -43,7 +43,7 @@ export class FakeRecordLog {
 
     const page = [...this.records.values()]
       .filter((record) => record.revision > cursor)
-      .slice(0, MAX_PAGE_RECORDS);
+      .slice(0, limit);
     page.forEach((record) => lostKeys.delete(getRecordKey(record.change)));
     const winners = [...lostKeys].flatMap((key) => this.records.get(key) ?? []);
     const nextCursor = page.at(-1)?.revision ?? cursor;

@@ -15,6 +15,7 @@ export interface FakeRequest {
   /** JSON text. */
   body?: string;
   cursor?: number;
+  limit?: number;
 }
 
 export interface FakeResponse {
@@ -108,7 +109,7 @@ export class FakeServer {
   }
 
   private routeRequest(
-    { route, token = '', cursor = 0 }: FakeRequest,
+    { route, token = '', cursor = 0, limit }: FakeRequest,
     body: unknown,
   ): FakeResponse {
     switch (route) {
@@ -144,7 +145,7 @@ export class FakeServer {
       case 'POST /sync':
         return { status: 200, body: this.exchangeChanges(token, body) };
       case 'GET /sync/export':
-        return { status: 200, body: this.exchangeChanges(token, { cursor, changes: [] }) };
+        return { status: 200, body: this.exchangeChanges(token, { cursor, changes: [], limit }) };
       default:
         throw new FakeHttpError('not_found');
     }
@@ -222,7 +223,7 @@ export class FakeServer {
 
   private exchangeChanges(token: string, body: unknown): SyncPage {
     const { log } = this.getEntitledAccount(token);
-    const { cursor, changes } = parseBody('SyncRequest', body);
-    return log.exchange(cursor, changes);
+    const { cursor, changes, limit } = parseBody('SyncRequest', body);
+    return log.exchange(cursor, changes, limit ?? undefined);
   }
 }

@@ -1,5 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { getTableName } from 'drizzle-orm';
+
+import { RECORD_TABLES } from '@/db/schema';
+
 import type { FakeServer } from './FakeServer';
 import { editAtRandom, type Random } from './randomEdits';
 import { OTHER_EMAIL, sortChanges, TEST_EMAIL, TEST_PASSWORD, TestDevice } from './TestDevice';
@@ -16,12 +20,20 @@ interface Participant {
   knownVersions: Map<string, number>;
   /** The account that last received or supplied this diary. */
   ownerEmail: string | undefined;
-  /** The user's answer, until the engine has applied it. */
+  /** The user's choice, until the engine has applied it. */
   chosenMode: 'merge' | 'replace' | undefined;
 }
 
 function hasContent(device: TestDevice): boolean {
   return device.listRecords().some(({ kind, deleted }) => !deleted && CONTENT_KINDS.includes(kind));
+}
+
+/** Lists the keys that `readVersions` uses for the tombstones of `device`. */
+function listTombstoneKeys(device: TestDevice): string[] {
+  return device
+    .listRecords()
+    .filter(({ deleted }) => deleted)
+    .map(({ kind, id }) => `${getTableName(RECORD_TABLES[kind])}/${id}`);
 }
 
 /** Drives three engines through random actions and faults, and collects every broken rule. */
@@ -78,7 +90,10 @@ export class Simulation {
     };
   }
 
-  /** A diary with content is replaced, or given to another account, only by the user's choice. */
+  /**
+   * Replacing a diary with content takes the user's choice. So does merging any diary into another
+   * account, which must not receive its tombstones.
+   */
   private checkStatement(participant: Participant, sql: string): void {
     const { device, chosenMode, ownerEmail } = participant;
     const email = device.engine.state.getState().account?.email;
@@ -93,8 +108,9 @@ export class Simulation {
       device.engine.state.getState().session
     ) {
       if (email !== ownerEmail) {
-        if (chosenMode !== 'merge' && hasContent(device))
-          this.violations.push('Merge without a choice');
+        if (chosenMode !== 'merge') this.violations.push('Merge without a choice');
+        if (listTombstoneKeys(device).length > 0)
+          this.violations.push("Merge with another account's tombstones");
         this.countEvent('mergeIntoOtherAccount');
       }
       participant.ownerEmail = email;
@@ -117,12 +133,16 @@ export class Simulation {
     await engine.signIn('signIn', { email, password: TEST_PASSWORD }).catch(() => undefined);
   }
 
-  private async answerQuestion(participant: Participant, mode: 'merge' | 'replace'): Promise<void> {
+  private async chooseRestoreMode(
+    participant: Participant,
+    mode: 'merge' | 'replace',
+  ): Promise<void> {
+    const { device, knownVersions, ownerEmail } = participant;
+    // Merge into another account deletes the tombstones.
+    if (device.engine.state.getState().account?.email !== ownerEmail)
+      listTombstoneKeys(device).forEach((key) => knownVersions.delete(key));
     participant.chosenMode = mode;
-    await Promise.all([
-      participant.device.engine.chooseRestoreMode(mode),
-      jest.advanceTimersByTimeAsync(1),
-    ]);
+    await Promise.all([device.engine.chooseRestoreMode(mode), jest.advanceTimersByTimeAsync(1)]);
     participant.chosenMode = undefined;
   }
 
@@ -130,7 +150,7 @@ export class Simulation {
     const { device } = participant;
     const { random, server } = this;
     const { restore, session } = device.engine.state.getState();
-    const isAsked = restore.step === 'choosing';
+    const isChoosing = restore.step === 'choosing';
     const actions: Record<string, [weight: number, perform: () => unknown]> = {
       edit: [
         50,
@@ -147,8 +167,8 @@ export class Simulation {
       switchAccount: [3, () => this.signIn(device, random.pick([TEST_EMAIL, OTHER_EMAIL]))],
       requestRestore: [3, () => device.engine.requestRestore()],
       cancelRestore: [3, () => device.engine.cancelRestore()],
-      merge: [isAsked ? 30 : 0, () => this.answerQuestion(participant, 'merge')],
-      replace: [isAsked ? 20 : 0, () => this.answerQuestion(participant, 'replace')],
+      merge: [isChoosing ? 30 : 0, () => this.chooseRestoreMode(participant, 'merge')],
+      replace: [isChoosing ? 20 : 0, () => this.chooseRestoreMode(participant, 'replace')],
       signIn: [session ? 0 : 40, () => this.signIn(device, TEST_EMAIL)],
       backUpServer: [2, () => (this.restoreRecords = server.backUpRecords())],
       restoreServer: [
@@ -167,7 +187,7 @@ export class Simulation {
     await perform();
   }
 
-  /** Ends the faults and brings every device to one account, by Merge where a question is asked. */
+  /** Ends the faults and brings every device to one account, by Merge where a prompt is open. */
   private async reconnectDevices(): Promise<void> {
     for (const { device } of this.participants) {
       Object.assign(device.services.network, { getFault: () => undefined, getLatencyMs: () => 0 });
@@ -182,7 +202,7 @@ export class Simulation {
       if (!session || account?.email !== TEST_EMAIL)
         await this.signIn(participant.device, TEST_EMAIL);
       await jest.advanceTimersByTimeAsync(100);
-      await this.answerQuestion(participant, 'merge');
+      await this.chooseRestoreMode(participant, 'merge');
     }
     await jest.advanceTimersByTimeAsync(SETTLE_TIME_MS);
   }

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { setEntriesDeleted } from '@/db/repositories/entries';
+import { saveAccountLink } from '@/db/repositories/syncQueue';
 import { BILLING_TIMEOUT_MS } from '@/sync/entitlement';
 import { FakeServer } from '@dev/sync/FakeServer';
 import { addNamedEntries, createAccount, TEST_EMAIL, TEST_PASSWORD } from '@dev/sync/TestDevice';
@@ -41,6 +43,29 @@ test('a refused record is listed by name', async () => {
 
   expectText('1 item didn’t sync');
   expectText(name);
+});
+
+test('a refused record that was deleted can be cleared', async () => {
+  await renderSyncApp(server, {
+    seed: (writer) => setEntriesDeleted(writer, addNamedEntries(writer, 'x'.repeat(301)), true),
+  });
+  await signInFromSettings();
+  expect(screen.queryByText(/Edit it/)).toBeNull();
+
+  await press('Clear 1 deleted item');
+  await advanceTime(SYNC_DURATION_MS);
+  expectText('Up to date');
+});
+
+test('a diary from an OS backup asks for sign-in instead of a purchase', async () => {
+  await renderSyncApp(server, {
+    seed: (writer) => saveAccountLink(writer, { accountId: 'account', cursor: 1 }),
+  });
+  await press('Settings tab');
+  await press('Sign in again, To keep syncing this diary');
+
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Buy')).toBeNull();
 });
 
 describe('Buy', () => {

@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, NetworkStateType, type NetworkState } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 
 import { createDeviceSyncServices } from '@/services/device/createDeviceSyncServices';
@@ -26,10 +26,25 @@ test.each([
   expect(await services.sessionStore.read()).toEqual(expectedSession);
 });
 
-test("expo-network's event reaches the listener", () => {
-  const listener = jest.fn();
-  services.subscribeToNetwork(listener);
-  jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected: true });
+describe("expo-network's events", () => {
+  const WIFI_STATE = { type: NetworkStateType.WIFI, isConnected: true, isInternetReachable: true };
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  function countListenerCalls(...states: NetworkState[]) {
+    const listener = jest.fn();
+    services.subscribeToNetwork(listener);
+    states.forEach((state) => jest.mocked(addNetworkStateListener).mock.lastCall?.[0](state));
+    return listener.mock.calls.length;
+  }
+
+  test('a repeated state does not reach the listener', () => {
+    expect(countListenerCalls(WIFI_STATE, { ...WIFI_STATE })).toBe(1);
+  });
+
+  test.each([
+    { type: NetworkStateType.CELLULAR },
+    { isConnected: false },
+    { isInternetReachable: false },
+  ])('the change %j reaches the listener', (change) => {
+    expect(countListenerCalls(WIFI_STATE, { ...WIFI_STATE, ...change })).toBe(2);
+  });
 });

@@ -88,7 +88,7 @@ describe('with a diary on both sides', () => {
     await signInFromSettings();
   });
 
-  test('the question says how many entries Replace removes', () => {
+  test('the prompt says how many entries Replace removes', () => {
     expect(screen.getByText(/Removes 2 entries from this phone/)).toBeOnTheScreen();
     expect(server.listRecords(TEST_EMAIL)).toHaveLength(1);
   });

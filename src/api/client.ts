@@ -2,6 +2,7 @@ import { create, isAxiosError, type AxiosAdapter, type AxiosRequestConfig } from
 
 import { ApiError, ConnectionError } from './errors';
 import type { paths } from './generated/schema';
+import { isSuccessResponse } from './responses';
 import type { Credentials, Entitlement, Schemas, Session, SyncPage } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -30,7 +31,7 @@ export interface ApiClient {
   getEntitlement(auth: Authorization): Promise<Entitlement>;
   redeemReceipt(auth: Authorization, receipt: string): Promise<Entitlement>;
   syncChanges(auth: Authorization, request: Schemas['SyncRequest']): Promise<SyncPage>;
-  exportRecords(auth: Authorization, cursor: number): Promise<SyncPage>;
+  exportRecords(auth: Authorization, cursor: number, limit?: number): Promise<SyncPage>;
   /** Returns a function that closes the socket without calling `listener`. */
   openLiveSocket(auth: Authorization, listener: LiveListener): () => void;
 }
@@ -71,9 +72,10 @@ export function createApiClient(baseUrl: string, transport: Transport = {}): Api
   const http = create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
 
   async function sendRequest<Body>(
-    config: AxiosRequestConfig,
+    config: AxiosRequestConfig & { url: keyof paths },
     auth?: Authorization,
   ): Promise<Body> {
+    const startTime = Date.now();
     const { status, data, headers } = await http
       .request({
         ...config,
@@ -82,11 +84,15 @@ export function createApiClient(baseUrl: string, transport: Transport = {}): Api
         validateStatus: null,
       })
       .catch((error: unknown) => {
+        if (!isAxiosError(error)) throw error;
+        // Android reports its call timeout as a plain network error, so `error.code` cannot tell.
+        const isTimeout = Date.now() - startTime >= REQUEST_TIMEOUT_MS;
         // An AxiosError holds the token and the request body, so only its message is passed on.
-        throw isAxiosError(error) ? new ConnectionError(error.message) : error;
+        throw new ConnectionError(error.message, { isTimeout });
       });
-    const isSuccess = status === 200 ? typeof data === 'object' : status === 202 || status === 204;
-    if (!isSuccess) throw new ApiError(status, data, headers['retry-after']);
+    if (!isSuccessResponse(config.url, status, data)) {
+      throw new ApiError(status, data, headers['retry-after']);
+    }
     return data;
   }
 
@@ -136,7 +142,7 @@ export function createApiClient(baseUrl: string, transport: Transport = {}): Api
     getEntitlement: (auth) => get('/entitlement', auth),
     redeemReceipt: (auth, receipt) => post('/entitlement', { receipt }, auth),
     syncChanges: (auth, request) => post('/sync', request, auth),
-    exportRecords: (auth, cursor) => get('/sync/export', auth, { cursor }),
+    exportRecords: (auth, cursor, limit) => get('/sync/export', auth, { cursor, limit }),
     openLiveSocket,
   };
 }

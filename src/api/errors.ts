@@ -3,6 +3,12 @@ import type { ErrorCode, InvalidValue, Schemas } from './types';
 /** The request got no response: no network, a timeout or a cancellation. */
 export class ConnectionError extends Error {
   override readonly name = 'ConnectionError';
+  readonly isTimeout: boolean;
+
+  constructor(message: string, { isTimeout = false } = {}) {
+    super(message);
+    this.isTimeout = isTimeout;
+  }
 }
 
 /** The response was an error, or was not from this API. */

@@ -17,14 +17,14 @@ import type { Meal } from '@/domain/meals';
 import type { Settings } from '@/domain/settings';
 
 /** `pending` rows are the upload queue. A `refused` row was rejected by the server. */
-export type SyncStatus = 'pending' | 'synced' | 'refused';
+export type UploadStatus = 'pending' | 'synced' | 'refused';
 
 /** Columns of every synced table. A table's other columns are its record's `data` in the API. */
 const recordColumns = {
   id: text('id').primaryKey(),
   updatedAt: integer('updated_at').notNull(),
   deleted: integer('deleted', { mode: 'boolean' }).notNull(),
-  syncStatus: text('sync_status').$type<SyncStatus>().notNull(),
+  syncStatus: text('sync_status').$type<UploadStatus>().notNull(),
 };
 
 function createSyncIndex(tableName: string, syncStatus: SQLiteColumn): IndexBuilder {

@@ -4,7 +4,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 export const RESET_CODE_LENGTH = 8;
 
-/** Catches typing slips early. The server decides whether an address is valid. */
+/** Rejects a malformed address before the request. The server decides whether an address is valid. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
 
 const emailSchema = z

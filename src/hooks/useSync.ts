@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Change } from '@/api/types';
-import { countChanges, listChanges } from '@/db/repositories/syncQueue';
+import { countChanges, countRefusedTombstones, listChanges } from '@/db/repositories/syncQueue';
 import type { SyncEngine } from '@/sync/engine';
 import type { SyncState } from '@/sync/state';
 import { getSyncStatus, type QueueCounts, type SyncStatus } from '@/sync/status';
@@ -37,6 +37,10 @@ export function useSyncView(): SyncView {
 
 export function useRefusedChanges(limit: number): Change[] {
   return useDatabaseQuery(listChanges, 'refused' as const, limit);
+}
+
+export function useRefusedTombstoneCount(): number {
+  return useDatabaseQuery(countRefusedTombstones);
 }
 
 /** Runs the sync engine, and tells it about the foreground. The root layout calls it once. */

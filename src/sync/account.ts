@@ -1,9 +1,9 @@
-import { ApiError } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import type { Credentials, Session } from '@/api/types';
 import { getAccountLink, prepareMerge } from '@/db/repositories/syncQueue';
 
 import { discardRestore } from './restore';
-import { INITIAL_SAVED_STATE } from './savedState';
+import { INITIAL_SAVED_STATE, loadSavedState, type SavedState } from './savedState';
 import type { ActiveSession, SyncContext } from './state';
 
 export type SignInMode = 'signIn' | 'signUp';
@@ -18,16 +18,38 @@ async function deleteStoredToken({ sessionStore }: SyncContext): Promise<void> {
   await sessionStore.clear().catch(() => undefined);
 }
 
+/** An OS backup restores only the user database, so its link is what makes the app ask for sign-in. */
+function recoverAccountFromLink({ store, state }: SyncContext): void {
+  const link = getAccountLink(store.db);
+  if (link) state.setState({ account: { id: link.accountId, email: '' } });
+}
+
 /**
- * Resumes the stored session if it belongs to the saved account. iOS keeps the token after an
- * uninstall, when there is no saved account. A backup brings the account back without the token.
+ * Loads the saved state, and resumes the stored session if it belongs to the saved account. iOS
+ * keeps the token after an uninstall, when there is no saved account.
  */
 export async function resumeSession(context: SyncContext): Promise<void> {
-  const { account } = context.state.getState();
-  if (account === null) return deleteStoredToken(context);
-  const session = await context.sessionStore.read().catch(() => null);
-  if (session?.accountId === account.id)
-    context.state.setState({ session: activateSession(session) });
+  const { state, storage, sessionStore } = context;
+  let savedState: SavedState | null;
+  try {
+    savedState = await loadSavedState(storage);
+  } catch {
+    // The token is kept, because the next start may read the account that names it.
+    return recoverAccountFromLink(context);
+  }
+  if (savedState) state.setState(savedState);
+  else recoverAccountFromLink(context);
+
+  if (!savedState?.account) return deleteStoredToken(context);
+  const session = await sessionStore.read().catch(() => null);
+  if (session?.accountId === savedState.account.id) {
+    state.setState({ session: activateSession(session) });
+  }
+}
+
+/** If this request fails, the server's session expires unused. */
+function revokeSession({ api }: SyncContext, { token }: Session): void {
+  api.logOut({ token }).catch(() => undefined);
 }
 
 /** Cancels the session's requests and forgets it. The diary, its queue and `account` remain. */
@@ -37,21 +59,25 @@ function deactivateSession(context: SyncContext): void {
   context.state.setState({ session: null, failure: null, attemptCount: 0, purchaseError: null });
 }
 
-/** Ends the session if `error` is a 401, and returns whether it was. */
+/** Ends the session if `error` is the API's 401, not a proxy's, and returns whether it was. */
 export function endSessionIfRejected(context: SyncContext, error: unknown): boolean {
-  if (!(error instanceof ApiError && error.status === 401)) return false;
+  if (!hasErrorCode(error, 'invalid_session')) return false;
   deactivateSession(context);
   void deleteStoredToken(context);
   return true;
 }
 
+/** A sign-out before this resolves cancels the sign-in. */
 export async function signIn(
   context: SyncContext,
   mode: SignInMode,
   credentials: Credentials,
 ): Promise<void> {
   const { api, store, sessionStore, state } = context;
+  const { signOutCount } = state.getState();
+  const isCancelled = (): boolean => state.getState().signOutCount !== signOutCount;
   const session = await (mode === 'signUp' ? api.signUp(credentials) : api.logIn(credentials));
+  if (isCancelled()) return revokeSession(context, session);
   const { accountId } = session;
   deactivateSession(context);
 
@@ -62,6 +88,10 @@ export async function signIn(
 
   // Without secure storage the session still works until the app closes.
   await sessionStore.write(session).catch(() => undefined);
+  if (isCancelled()) {
+    revokeSession(context, session);
+    return deleteStoredToken(context);
+  }
   state.setState(({ lastSyncAt }) => ({
     session: activateSession(session),
     account: { id: accountId, email: credentials.email },
@@ -74,12 +104,12 @@ export async function signIn(
 export async function signOut(context: SyncContext): Promise<void> {
   const { session } = context.state.getState();
   deactivateSession(context);
-  context.state.setState(({ entitlement, receipt }) => ({
+  context.state.setState(({ entitlement, receipt, signOutCount }) => ({
     account: null,
+    signOutCount: signOutCount + 1,
     entitlement: { ...entitlement, syncAddOn: entitlement.syncAddOn || receipt !== null },
   }));
-  // If this request fails, the server's session expires unused.
-  if (session) context.api.logOut({ token: session.token }).catch(() => undefined);
+  if (session) revokeSession(context, session);
   await deleteStoredToken(context);
 }
 

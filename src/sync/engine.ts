@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Credentials, Schemas } from '@/api/types';
 import type { SqlConnection } from '@/db/connection';
-import { countChanges, requeueRefusedRecords } from '@/db/repositories/syncQueue';
+import {
+  countChanges,
+  discardRefusedTombstones,
+  requeueRefusedRecords,
+} from '@/db/repositories/syncQueue';
 import type { UserStore } from '@/db/userStore';
 import type { SyncServices } from '@/services/syncServices';
 
@@ -10,7 +14,7 @@ import { deleteAccount, resumeSession, signIn, signOut, type SignInMode } from '
 import { requestPurchase } from './entitlement';
 import { createLiveUpdates } from './liveUpdates';
 import { cancelRestore, chooseRestoreMode, refreshRestoreSummary, requestRestore } from './restore';
-import { loadSavedState, persistSavedState } from './savedState';
+import { INITIAL_SAVED_STATE, persistSavedState } from './savedState';
 import { createScheduler } from './scheduler';
 import {
   INITIAL_TRANSIENT_STATE,
@@ -30,6 +34,8 @@ export interface SyncEngine {
   setForeground(isForeground: boolean): void;
   /** Syncs, refused records included, and resolves when it has ended. A failure is reported in `state`. */
   syncNow(): Promise<void>;
+  /** Drops the deletions that the server refused. A failure is reported in `state`. */
+  discardRefusedTombstones(): void;
   /** Resolves when the store has answered. A failure is reported in `state`. */
   requestPurchase(request: PurchaseRequest): Promise<void>;
   signIn(mode: SignInMode, credentials: Credentials): Promise<void>;
@@ -49,8 +55,10 @@ export async function openSyncEngine(
   store: UserStore,
   connection: SqlConnection,
 ): Promise<SyncEngine> {
-  const savedState = await loadSavedState(services.storage);
-  const state = createStore<SyncState>(() => ({ ...savedState, ...INITIAL_TRANSIENT_STATE }));
+  const state = createStore<SyncState>(() => ({
+    ...INITIAL_SAVED_STATE,
+    ...INITIAL_TRANSIENT_STATE,
+  }));
   const context: SyncContext = { ...services, store, connection, state };
   await resumeSession(context);
   persistSavedState(state, services.storage);
@@ -69,7 +77,7 @@ export async function openSyncEngine(
         scheduler.syncSoon();
       });
       const unsubscribeFromNetwork = services.subscribeToNetwork(() => {
-        liveUpdates.reconnect();
+        liveUpdates.reconnectSocket();
         triggerSync();
       });
       scheduler.setEnabled(true);
@@ -90,10 +98,18 @@ export async function openSyncEngine(
     async syncNow() {
       try {
         if (countChanges(store.db, 'refused') > 0) store.write(requeueRefusedRecords, 'sync');
-      } catch {
-        return state.setState({ failure: 'storage' });
+      } catch (error) {
+        return scheduler.handleFailure(error);
       }
       await scheduler.syncNow();
+    },
+    discardRefusedTombstones() {
+      try {
+        store.write(discardRefusedTombstones, 'sync');
+      } catch (error) {
+        return scheduler.handleFailure(error);
+      }
+      triggerSync();
     },
     requestPurchase: (request) => requestPurchase(context, request, triggerSync),
     async signIn(mode, credentials) {

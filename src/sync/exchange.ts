@@ -10,10 +10,11 @@ import {
 } from '@/db/repositories/syncQueue';
 import type { Database } from '@/db/userStore';
 
+import { adaptBatchSize } from './batchSize';
+import { MAX_BATCH_SIZE } from './savedState';
 import { assertSessionActive, type ActiveSession, type SyncContext } from './state';
 import { yieldToUi } from './timing';
 
-export const MAX_BATCH_CHANGES = 500;
 export const MAX_BATCH_BYTES = 1_000_000;
 /** An upper bound for the request's text around its changes. */
 const ENVELOPE_BYTES = 64;
@@ -68,26 +69,28 @@ function commitPage(
 export async function exchangeChanges(context: SyncContext, session: ActiveSession): Promise<void> {
   const { api, store, connection, state } = context;
   const { accountId } = session;
-  let maxChangeCount = MAX_BATCH_CHANGES;
+  // A 413 lowers this limit for the current sync only, and does not affect downloads.
+  let maxChangeCount = MAX_BATCH_SIZE;
   let uploadedCount = 0;
   let downloadedCount = 0;
 
   for (;;) {
     assertSessionActive(session);
     const link = getAccountLink(store.db);
-    const { isRestoreRequested, restore } = state.getState();
+    const { isRestoreRequested, restore, batchSize } = state.getState();
     if (link?.accountId !== accountId || isRestoreRequested || restore.step === 'applying') return;
 
-    const batch = readBatch(store.db, maxChangeCount);
+    const batch = readBatch(store.db, Math.min(maxChangeCount, batchSize));
     let page: SyncPage;
     try {
-      page = await api.syncChanges(session, { cursor: link.cursor, changes: batch });
+      const request = { cursor: link.cursor, changes: batch, limit: batchSize };
+      page = await adaptBatchSize(context, api.syncChanges(session, request));
     } catch (error) {
       assertSessionActive(session);
       const refusedChanges = findRefusedChanges(error, batch);
       if (refusedChanges.length > 0) {
         store.write(() => settleSentChanges(connection, refusedChanges, 'refused'), 'sync');
-        maxChangeCount = MAX_BATCH_CHANGES;
+        maxChangeCount = MAX_BATCH_SIZE;
       } else if (isTooLarge(error) && batch.length > 1) {
         maxChangeCount = Math.floor(batch.length / 2);
       } else if (hasErrorCode(error, 'cursor_ahead') && link.cursor > 0) {
@@ -98,6 +101,8 @@ export async function exchangeChanges(context: SyncContext, session: ActiveSessi
       continue;
     }
     assertSessionActive(session);
+    // Committing the page would undo a rewind of the cursor during the request.
+    if (getAccountLink(store.db)?.cursor !== link.cursor) continue;
     commitPage(context, accountId, batch, page);
 
     const pendingCount = countChanges(store.db, 'pending');
@@ -108,7 +113,11 @@ export async function exchangeChanges(context: SyncContext, session: ActiveSessi
     uploadedCount += batch.length;
     downloadedCount += page.changes.length;
     const uploadTotal = uploadedCount + pendingCount;
-    state.setState({ failure: null, progress: { uploadedCount, uploadTotal, downloadedCount } });
+    state.setState({
+      failure: null,
+      attemptCount: 0,
+      progress: { uploadedCount, uploadTotal, downloadedCount },
+    });
     await yieldToUi();
   }
 }

@@ -7,10 +7,10 @@ import { getRetryDelay } from './timing';
 export interface LiveUpdates {
   setForeground(isForeground: boolean): void;
   /** Opens a new socket. One from the previous network can look open and deliver nothing. */
-  reconnect(): void;
+  reconnectSocket(): void;
 }
 
-/** Keeps a socket open while an entitled session is in the foreground, and syncs on its news. */
+/** Keeps a socket open while an entitled session is in the foreground, and syncs on a new cursor. */
 export function createLiveUpdates(context: SyncContext, scheduler: Scheduler): LiveUpdates {
   const { api, store, state } = context;
   let isForeground = false;
@@ -29,12 +29,12 @@ export function createLiveUpdates(context: SyncContext, scheduler: Scheduler): L
 
   function handleClose(isRejected: boolean): void {
     attemptCount += 1;
-    reconnectTimer = setTimeout(reconnect, getRetryDelay(attemptCount));
+    reconnectTimer = setTimeout(reconnectSocket, getRetryDelay(attemptCount));
     // The sync's 401 or 403 moves the app to sign-in or to Buy.
     if (isRejected) void scheduler.syncNow();
   }
 
-  function reconnect(): void {
+  function reconnectSocket(): void {
     clearTimeout(reconnectTimer);
     closeSocket?.();
     closeSocket = undefined;
@@ -52,7 +52,7 @@ export function createLiveUpdates(context: SyncContext, scheduler: Scheduler): L
     if (targetSession === connectedSession) return;
     connectedSession = targetSession;
     attemptCount = 0;
-    reconnect();
+    reconnectSocket();
   }
 
   state.subscribe(updateConnection);
@@ -61,6 +61,6 @@ export function createLiveUpdates(context: SyncContext, scheduler: Scheduler): L
       isForeground = value;
       updateConnection();
     },
-    reconnect,
+    reconnectSocket,
   };
 }

@@ -8,8 +8,14 @@ import {
   summarizeStagedBackup,
   type BackupSummary,
 } from '@/db/repositories/stagedBackup';
-import { getAccountLink, prepareMerge, saveAccountLink } from '@/db/repositories/syncQueue';
+import {
+  getAccountLink,
+  isLinkedToOtherAccount,
+  prepareMerge,
+  saveAccountLink,
+} from '@/db/repositories/syncQueue';
 
+import { adaptBatchSize } from './batchSize';
 import {
   assertSessionActive,
   type ActiveSession,
@@ -38,7 +44,7 @@ function releaseStagedBackup({ connection }: SyncContext): void {
   }
 }
 
-/** Forgets the downloaded backup and any open question about it. */
+/** Forgets the downloaded backup and any open prompt about it. */
 export function discardRestore(context: SyncContext): void {
   if (context.state.getState().restore.step === 'idle') return;
   releaseStagedBackup(context);
@@ -61,12 +67,17 @@ async function downloadBackup(
   state.setState({ restore: { step: 'downloading', cursor, recordCount } });
 
   for (let hasMore = true; hasMore;) {
-    const page = await api.exportRecords(session, cursor);
+    const { batchSize } = state.getState();
+    const page = await adaptBatchSize(context, api.exportRecords(session, cursor, batchSize));
     assertSessionActive(session);
     stageChanges(connection, page.changes);
     ({ cursor, hasMore } = page);
     recordCount += page.changes.length;
-    state.setState({ failure: null, restore: { step: 'downloading', cursor, recordCount } });
+    state.setState({
+      failure: null,
+      attemptCount: 0,
+      restore: { step: 'downloading', cursor, recordCount },
+    });
 
     await yieldToUi();
     assertSessionActive(session);
@@ -75,9 +86,17 @@ async function downloadBackup(
   return cursor;
 }
 
-/** Returns the mode that loses nothing and needs no question, or null when the user must choose. */
-function selectAutomaticMode(context: SyncContext, summary: BackupSummary): RestoreMode | null {
-  if (!hasLocalContent(context.connection)) return summary.hasBackupRecords ? 'replace' : 'merge';
+/** Returns the mode that needs no prompt, or null when the user must choose. */
+function selectAutomaticMode(
+  context: SyncContext,
+  { accountId }: ActiveSession,
+  summary: BackupSummary,
+): RestoreMode | null {
+  if (!hasLocalContent(context.connection)) {
+    // Merge would upload the other account's goals and settings without the user's choice.
+    const isAccountChange = isLinkedToOtherAccount(context.store.db, accountId);
+    return summary.hasBackupRecords || isAccountChange ? 'replace' : 'merge';
+  }
   const isFirstUpload =
     !summary.hasBackupRecords &&
     getAccountLink(context.store.db) === undefined &&
@@ -103,14 +122,14 @@ function applyBackup(
   }));
 }
 
-/** An open question sends no other request, so this one notices an ended session or add-on. */
+/** An open prompt sends no other request, so this one notices an ended session or add-on. */
 async function verifyAccess({ api, state }: SyncContext, session: ActiveSession): Promise<void> {
   const entitlement = await api.getEntitlement(session);
   assertSessionActive(session);
   state.setState({ entitlement });
 }
 
-/** If a restore is needed, downloads the backup and then applies it or asks Merge or Replace. */
+/** If a restore is needed, downloads the backup and then applies it or prompts for Merge or Replace. */
 export async function advanceRestore(context: SyncContext, session: ActiveSession): Promise<void> {
   const { state, connection } = context;
   const { step } = state.getState().restore;
@@ -124,17 +143,17 @@ export async function advanceRestore(context: SyncContext, session: ActiveSessio
 
     // No `await` follows, so the user cannot log an entry between this check and a Replace.
     const backup = { summary: summarizeStagedBackup(connection), cursor };
-    const mode = selectAutomaticMode(context, backup.summary);
+    const mode = selectAutomaticMode(context, session, backup.summary);
     if (mode) applyBackup(context, session, backup, mode);
     else state.setState({ restore: { step: 'choosing', ...backup } });
   } catch (error) {
-    // A 409 means that the server went back in time, so the staged pages are not its records.
+    // A 409 means that the server was restored from a backup, so the staged pages are not its records.
     if (hasErrorCode(error, 'cursor_ahead')) discardRestore(context);
     throw error;
   }
 }
 
-/** Applies the user's answer. On a failure it rejects, and the diary and the question remain. */
+/** Applies the user's choice. On a failure it rejects, and the diary and the prompt remain. */
 export async function chooseRestoreMode(context: SyncContext, mode: RestoreMode): Promise<void> {
   const { restore, session } = context.state.getState();
   if (restore.step !== 'choosing' || session === null) return;
@@ -149,7 +168,7 @@ export async function chooseRestoreMode(context: SyncContext, mode: RestoreMode)
   }
 }
 
-/** Keeps the counts of an open question true while the user edits the diary. */
+/** Keeps the counts of an open prompt true while the user edits the diary. */
 export function refreshRestoreSummary({ state, connection }: SyncContext): void {
   const { restore } = state.getState();
   if (restore.step !== 'choosing') return;
@@ -161,12 +180,12 @@ export function requestRestore(context: SyncContext): void {
   context.state.setState({ isRestoreRequested: true });
 }
 
-/** Ends "Restore from backup". A question that the sign-in requires stays open. */
+/** Ends "Restore from backup". A prompt that the sign-in requires stays open. */
 export function cancelRestore(context: SyncContext): void {
   context.state.setState({ isRestoreRequested: false });
   const { restore, session } = context.state.getState();
-  const isAnswerNeeded = session !== null && isRestoreNeeded(context, session);
-  if (restore.step === 'done' || (restore.step === 'choosing' && !isAnswerNeeded)) {
+  const isChoiceNeeded = session !== null && isRestoreNeeded(context, session);
+  if (restore.step === 'done' || (restore.step === 'choosing' && !isChoiceNeeded)) {
     discardRestore(context);
   }
 }

@@ -4,9 +4,11 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/services/syncServices';
 
 const STORAGE_KEY = 'sync';
+/** The API's limit for the changes of a request and for the records of a page. */
+export const MAX_BATCH_SIZE = 500;
 
 const savedStateSchema = z.object({
-  /** The account that the user signed in to, until they sign out. */
+  /** The account that the user signed in to, until they sign out. An unknown `email` is empty. */
   account: z.object({ id: z.string(), email: z.string() }).nullable(),
   entitlement: z.object({ syncAddOn: z.boolean(), checkedAt: z.number() }),
   /** The receipt of this phone's purchase, which is posted after each sign-in. */
@@ -16,6 +18,8 @@ const savedStateSchema = z.object({
   lastSyncAt: z.number().nullable(),
   /** The number of consecutive failed syncs. */
   attemptCount: z.number(),
+  /** The most records that one request uploads, and the most that it downloads. */
+  batchSize: z.number().default(MAX_BATCH_SIZE),
 });
 
 /** The part of the engine's state that survives a restart. */
@@ -28,14 +32,16 @@ export const INITIAL_SAVED_STATE: SavedState = {
   isEntitlementCheckDue: false,
   lastSyncAt: null,
   attemptCount: 0,
+  batchSize: MAX_BATCH_SIZE,
 };
 
-/** A missing or unreadable value means signed out. The queue is in SQLite, so nothing is lost. */
-export async function loadSavedState(storage: KeyValueStorage): Promise<SavedState> {
+/** Returns null for a missing or invalid value, and rejects when `storage` cannot be read. */
+export async function loadSavedState(storage: KeyValueStorage): Promise<SavedState | null> {
+  const text = await storage.getItem(STORAGE_KEY);
   try {
-    return savedStateSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? 'null'));
+    return savedStateSchema.parse(JSON.parse(text ?? 'null'));
   } catch {
-    return INITIAL_SAVED_STATE;
+    return null;
   }
 }
 

@@ -15,6 +15,8 @@ export interface Scheduler {
   syncNow(): Promise<void>;
   /** Debounces a local write. After a failure, the retry that is already scheduled takes it. */
   syncSoon(): void;
+  /** Handles an `error` from outside a sync like a failed sync: it is shown, and a retry follows. */
+  handleFailure(error: unknown): void;
   waitUntilIdle(): Promise<void>;
   /** A scheduler starts disabled. While it is, no sync starts and no timer is set. */
   setEnabled(isEnabled: boolean): void;
@@ -87,6 +89,7 @@ export function createScheduler(context: SyncContext): Scheduler {
     syncSoon() {
       if (state.getState().failure === null) scheduleSync(WRITE_DEBOUNCE_MS);
     },
+    handleFailure,
     waitUntilIdle: () => currentRuns,
     setEnabled(value) {
       isEnabled = value;

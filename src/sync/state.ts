@@ -38,6 +38,8 @@ export type PurchaseRequest = 'buy' | 'restore';
 export interface SyncState extends SavedState {
   /** Null with an `account` means that the session has ended. */
   session: ActiveSession | null;
+  /** Lets a sign-in detect a sign-out during its request. */
+  signOutCount: number;
   isRunning: boolean;
   failure: SyncFailure | null;
   /** Set while a sync takes more than one request. */
@@ -51,6 +53,7 @@ export interface SyncState extends SavedState {
 
 export const INITIAL_TRANSIENT_STATE: Omit<SyncState, keyof SavedState> = {
   session: null,
+  signOutCount: 0,
   isRunning: false,
   failure: null,
   progress: null,

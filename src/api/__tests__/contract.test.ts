@@ -3,11 +3,12 @@ import { WebSocket } from 'ws';
 
 import { FakeNetwork } from '@dev/sync/FakeNetwork';
 import { FakeServer } from '@dev/sync/FakeServer';
+import { buildEntry } from '@dev/sync/sampleChanges';
 import { createTestAmount, createTestCustomFood } from '@dev/testing/fixtures';
 
 import { startTestServer } from '../../../e2e/support/server';
 import { createApiClient, type ApiClient, type Socket } from '../client';
-import type { Change, Schemas } from '../types';
+import type { Change } from '../types';
 
 const PASSWORD = 'correct horse battery';
 
@@ -38,15 +39,6 @@ async function startRealTarget(): Promise<Target> {
     },
     stop: server.stop,
   };
-}
-
-function buildEntry(
-  values: Partial<Schemas['EntryChange']> = {},
-  quantity = 1,
-): Schemas['EntryChange'] {
-  const amount = { ...createTestAmount('Apple', { carbs: 0.1 + 0.2 }), quantity };
-  const data = { ...amount, date: '2027-01-13', time: null, meal: 'lunch', createdAt: 1 } as const;
-  return { kind: 'entry', id: randomUUID(), updatedAt: 100, deleted: false, data, ...values };
 }
 
 describe.each([
@@ -165,7 +157,7 @@ describe.each([
     const amount = createTestAmount('Crème brûlée 🍮', { carbs: 1 / 3 });
     const record = { updatedAt: 1_799_625_600_000, deleted: false };
     const changes: Change[] = [
-      buildEntry({ deleted: true }),
+      { ...buildEntry(), deleted: true },
       { ...record, kind: 'favorite', id: 'fdc:1', data: { addedAt: 1, foodSnapshot: null } },
       { ...record, kind: 'preset', id: randomUUID(), data: { name: 'Usual', items: [amount] } },
       {
@@ -198,9 +190,9 @@ describe.each([
     ['a newer change wins', 101, 2],
   ])('%s, and the response holds the winner', async (_, updatedAt, expectedQuantity) => {
     const { push } = await signUpWithAddOn();
-    const stored = buildEntry();
+    const stored = { ...buildEntry(), updatedAt: 100 };
     const { cursor } = await push([stored]);
-    const page = await push([buildEntry({ id: stored.id, updatedAt }, 2)], cursor);
+    const page = await push([{ ...buildEntry({ quantity: 2 }), id: stored.id, updatedAt }], cursor);
 
     expect(page.changes).toMatchObject([{ id: stored.id, data: { quantity: expectedQuantity } }]);
   });
@@ -218,13 +210,38 @@ describe.each([
     ]);
   });
 
+  test('a sync page ends at the limit', async () => {
+    const account = await signUpWithAddOn();
+    const changes = [buildEntry(), buildEntry(), buildEntry()];
+    const page = await api.syncChanges(account, { cursor: 0, changes, limit: 2 });
+
+    expect(page).toMatchObject({ changes: changes.slice(0, 2), hasMore: true });
+  });
+
+  test('an export continues after a page that ended at the limit', async () => {
+    const account = await signUpWithAddOn();
+    const changes = [buildEntry(), buildEntry(), buildEntry()];
+    await account.push(changes);
+    const first = await api.exportRecords(account, 0, 2);
+    const second = await api.exportRecords(account, first.cursor, 2);
+
+    expect([first.changes, second.changes]).toEqual([changes.slice(0, 2), changes.slice(2)]);
+  });
+
+  test.each([0, 501])('the limit %i is 422', async (limit) => {
+    const account = await signUpWithAddOn();
+    await expectError(api.exportRecords(account, 0, limit), 422, 'validation_failed');
+  });
+
   test('a cursor above the revision is 409', async () => {
     await expectError((await signUpWithAddOn()).push([], 1), 409, 'cursor_ahead');
   });
 
   test('an invalid change rejects the batch and names its index', async () => {
     const account = await signUpWithAddOn();
-    const error = await account.push([buildEntry(), buildEntry({}, -1)]).catch((reason) => reason);
+    const error = await account
+      .push([buildEntry(), buildEntry({ quantity: -1 })])
+      .catch((reason) => reason);
 
     expect(error.invalidValues[0].location.slice(0, 3)).toEqual(['body', 'changes', 1]);
     expect((await api.exportRecords(account, 0)).changes).toEqual([]);
@@ -232,7 +249,11 @@ describe.each([
 
   test('a body over 2 MB is 413', async () => {
     const { push } = await signUpWithAddOn();
-    await expectError(push([buildEntry({ id: 'x'.repeat(2_200_000) })]), 413, 'body_too_large');
+    await expectError(
+      push([{ ...buildEntry(), id: 'x'.repeat(2_200_000) }]),
+      413,
+      'body_too_large',
+    );
   });
 
   test('the socket sends the cursor on connection and after a change', async () => {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import type { Change } from '@/api/types';
+import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { formatRelativeDate, type LocalDate } from '@/domain/dates';
 import { MEAL_LABELS } from '@/domain/meals';
 import { formatCount } from '@/domain/numbers';
-import { useRefusedChanges } from '@/hooks/useSync';
+import { useRefusedChanges, useRefusedTombstoneCount, useSyncEngine } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 
 const MAX_LISTED_RECORDS = 5;
@@ -34,6 +35,8 @@ function describeChange(change: Change, today: LocalDate): [string, string] {
 
 export function RefusedRecords({ refusedCount }: { refusedCount: number }): ReactNode {
   const changes = useRefusedChanges(MAX_LISTED_RECORDS);
+  const deletedCount = useRefusedTombstoneCount();
+  const sync = useSyncEngine();
   const today = useToday();
   const unlistedCount = refusedCount - changes.length;
   return (
@@ -52,10 +55,25 @@ export function RefusedRecords({ refusedCount }: { refusedCount: number }): Reac
         })}
         {unlistedCount > 0 && <ListRow title={`And ${formatCount(unlistedCount, 'other')}`} />}
       </RowCard>
-      <Notice>
-        The server didn’t accept what’s listed here, so it’s only on this phone. Edit it, or tap
-        Sync now to send it again.
-      </Notice>
+      {refusedCount > deletedCount && (
+        <Notice>
+          The server didn’t accept what’s listed here, so it’s only on this phone. Edit it, or tap
+          Sync now to send it again.
+        </Notice>
+      )}
+      {deletedCount > 0 && (
+        <>
+          <Notice>
+            What you deleted can be cleared from this list. If your backup has an earlier version,
+            that one comes back, and you can delete it again.
+          </Notice>
+          <Button
+            variant="secondary"
+            label={`Clear ${formatCount(deletedCount, 'deleted item')}`}
+            onPress={sync.discardRefusedTombstones}
+          />
+        </>
+      )}
     </>
   );
 }

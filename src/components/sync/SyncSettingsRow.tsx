@@ -17,6 +17,7 @@ function openSync(): void {
 function getSubtitle({ status, account, lastSyncAt }: SyncView, today: LocalDate): string {
   if (status === 'notPurchased') return 'Add-on for your other devices and the web';
   if (account === null) return 'You have the add-on';
+  if (account.email === '') return 'To keep syncing this diary';
   if (status !== 'upToDate' || lastSyncAt === null) return account.email;
   return `Last synced: ${formatSyncTime(lastSyncAt, today)}`;
 }

@@ -8,7 +8,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { Change } from '@/api/types';
 
 import type { SqlConnection, SqlValue } from '../connection';
-import { RECORD_TABLES, type RecordTable, type SyncStatus } from '../schema';
+import { RECORD_TABLES, type RecordTable, type UploadStatus } from '../schema';
 import { RECORD_KINDS } from './syncQueue';
 
 function groupByTable(changes: Change[]): [RecordTable, Change[]][] {
@@ -69,7 +69,7 @@ export function applyPulledChanges(connection: SqlConnection, changes: Change[])
 export function settleSentChanges(
   connection: SqlConnection,
   sentChanges: Change[],
-  status: SyncStatus,
+  status: UploadStatus,
 ): void {
   for (const [table, changes] of groupByTable(sentChanges)) {
     connection.run(

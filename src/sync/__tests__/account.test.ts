@@ -192,26 +192,84 @@ describe('session', () => {
     expect(phone.listEntryNames()).toEqual([]);
   });
 
+  test('a sign-in response that arrives after sign-out is discarded', async () => {
+    server.endAllSessions();
+    await waitForSync();
+    phone.services.network.getLatencyMs = () => 500;
+    void phone.engine.signIn('signIn', { email: TEST_EMAIL, password: TEST_PASSWORD });
+    await phone.engine.signOut();
+    await waitForSync();
+
+    expect(phone.getStatus()).toBe('signedOut');
+    expect(await phone.services.sessionStore.read()).toBeNull();
+  });
+
+  test('a sign-out while the token is being stored cancels the sign-in', async () => {
+    const { sessionStore } = phone.services;
+    const { write } = sessionStore;
+    sessionStore.write = (session) => phone.engine.signOut().then(() => write(session));
+    await phone.signIn();
+
+    expect(phone.getStatus()).toBe('signedOut');
+    expect(await sessionStore.read()).toBeNull();
+  });
+
   test('a token that outlives a reinstall is deleted unused', async () => {
-    phone.services = {
-      ...createFakeSyncServices(server),
-      sessionStore: phone.services.sessionStore,
-    };
+    const { sessionStore } = phone.services;
+    phone = await TestDevice.open(server);
+    phone.services.sessionStore = sessionStore;
     await fireEveryTrigger();
 
-    expect(await phone.services.sessionStore.read()).toBeNull();
+    expect(await sessionStore.read()).toBeNull();
     expect(phone.services.network.requests).toEqual([]);
   });
 
-  test('an OS backup, which lacks the token, asks for sign-in and then merges', async () => {
-    await phone.services.sessionStore.clear();
-    await phone.restart();
-    phone.logEntry('Apple');
-    expect(phone.getStatus()).toBe('sessionEnded');
+  describe('after an OS backup, which restores only the user database', () => {
+    beforeEach(async () => {
+      phone.services = createFakeSyncServices(server);
+      await fireEveryTrigger();
+    });
 
-    await phone.signIn();
-    expect(server.listRecords(TEST_EMAIL)).toHaveLength(1);
+    test('the app asks for sign-in without a network call', () => {
+      expect(phone.getStatus()).toBe('sessionEnded');
+      expect(phone.services.network.requests).toEqual([]);
+      expect(phone.services.network.getOpenSocketCount()).toBe(0);
+    });
+
+    test('sign-in merges without a prompt', async () => {
+      await phone.signIn();
+
+      expect(server.listRecords(TEST_EMAIL)).toHaveLength(1);
+    });
+
+    test('sign-out ends the request for sign-in, also after a restart', async () => {
+      await phone.engine.signOut();
+      await phone.restart();
+
+      expect(phone.getStatus()).toBe('notPurchased');
+    });
   });
+
+  test('the session resumes after a start that could not read the saved state', async () => {
+    jest.spyOn(phone.services.storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+    await phone.restart();
+    await phone.restart();
+    await waitForSync();
+
+    expect(phone.getStatus()).toBe('upToDate');
+  });
+
+  test.each(['POST /auth/login', 'GET /entitlement'])(
+    "a 200 from %s that is not the API's changes no saved state",
+    async (faultyRoute) => {
+      const { account, entitlement } = phone.engine.state.getState();
+      phone.services.network.getFault = ({ route }) =>
+        route === faultyRoute ? { status: 200, body: { ok: true } } : undefined;
+      await phone.signIn().catch(() => undefined);
+
+      expect(phone.engine.state.getState()).toMatchObject({ account, entitlement });
+    },
+  );
 
   test('an unreadable secure store asks for sign-in', async () => {
     phone.services.sessionStore.read = rejectCall;

@@ -16,6 +16,8 @@ import { MAX_BATCH_BYTES } from '../exchange';
 const DATE = '2027-01-13';
 const SLOT = { date: DATE, meal: 'breakfast', time: null } as const;
 const DAY_MS = 86_400_000;
+/** Above the API's maximum. */
+const REFUSED_QUANTITY = 9000;
 
 let server: FakeServer;
 let phone: TestDevice;
@@ -194,6 +196,61 @@ test('Sync now sends a refused record again', async () => {
   await Promise.all([phone.engine.syncNow(), waitForSync()]);
 
   expect(tablet.listEntryNames()).toEqual(['Apple']);
+});
+
+test('automatic sync continues after Sync now failed to requeue a refused record', async () => {
+  setQuantity(phone, phone.logEntry('Apple'), REFUSED_QUANTITY);
+  await waitForSync();
+  phone.onStatement = () => {
+    throw new Error('database or disk is full');
+  };
+  await phone.engine.syncNow();
+  phone.onStatement = () => undefined;
+  phone.logEntry('Pear');
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(tablet.listEntryNames()).toEqual(['Pear']);
+});
+
+describe('discarding refused tombstones', () => {
+  async function deleteAsRefused(id: string) {
+    setQuantity(phone, id, REFUSED_QUANTITY);
+    phone.store.write((writer) => setEntriesDeleted(writer, [id], true));
+    await waitForSync();
+  }
+
+  async function discardRefusedTombstones() {
+    phone.engine.discardRefusedTombstones();
+    await waitForSync();
+  }
+
+  test('ends the report of a record that never uploaded', async () => {
+    await deleteAsRefused(phone.logEntry('Apple'));
+    await discardRefusedTombstones();
+
+    expect(phone.getStatus()).toBe('upToDate');
+  });
+
+  test('keeps a refused record that is live', async () => {
+    setQuantity(phone, phone.logEntry('Pear'), REFUSED_QUANTITY);
+    await deleteAsRefused(phone.logEntry('Apple'));
+    await discardRefusedTombstones();
+
+    expect(phone.listEntryNames()).toEqual(['Pear']);
+  });
+
+  test("brings back the server's earlier version, also during a sync", async () => {
+    const id = phone.logEntry('Apple');
+    await waitForSync();
+    await deleteAsRefused(id);
+    phone.services.network.getLatencyMs = () => 200;
+    phone.logEntry('Pear');
+    await waitForSync();
+    await discardRefusedTombstones();
+
+    expect(phone.listEntryNames()).toEqual(['Apple', 'Pear']);
+    expect(getQuantity(phone, id)).toBe(1);
+  });
 });
 
 test('a cursor ahead of the server uploads every record again', async () => {

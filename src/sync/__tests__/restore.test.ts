@@ -37,7 +37,7 @@ function readDiary(device: TestDevice) {
 }
 
 describe('after sign-in', () => {
-  test("an empty phone takes the account's diary and settings without a question", async () => {
+  test("an empty phone takes the account's diary and settings without a prompt", async () => {
     newPhone.store.write((writer) => saveSetting(writer, 'units', 'us'));
     await newPhone.signIn();
 
@@ -52,14 +52,14 @@ describe('after sign-in', () => {
     expect(server.listRecords(OTHER_EMAIL)).toMatchObject([{ id: 'units', data: { value: 'us' } }]);
   });
 
-  test('a diary that never synced uploads to an empty account without a question', async () => {
+  test('a diary that never synced uploads to an empty account without a prompt', async () => {
     newPhone.logEntry('Pear');
     await newPhone.signIn(OTHER_EMAIL);
 
     expect(server.listRecords(OTHER_EMAIL)).toHaveLength(1);
   });
 
-  test('the same account heals a server that was restored from a backup', async () => {
+  test('the same account uploads what a server lost in a restore from its backup', async () => {
     const restoreRecords = server.backUpRecords();
     oldPhone.logEntry('Pear');
     await waitForSync();
@@ -74,6 +74,15 @@ describe('after sign-in', () => {
     expect(newPhone.listEntryNames()).toEqual(['Apple', 'Pear', 'Plum']);
   });
 
+  test('the same account gets a deletion that was made while signed out', async () => {
+    const entryIds = oldPhone.listRecords().map(({ id }) => id);
+    await oldPhone.engine.signOut();
+    oldPhone.store.write((writer) => setEntriesDeleted(writer, entryIds, true));
+    await oldPhone.signIn();
+
+    expect(server.listRecords(TEST_EMAIL)).toMatchObject([{ deleted: true }]);
+  });
+
   test('a different account gets no upload before the user has chosen, even after a restart', async () => {
     await oldPhone.engine.signOut();
     oldPhone.services.network.requests.length = 0;
@@ -85,6 +94,38 @@ describe('after sign-in', () => {
 
     expect(oldPhone.getStatus()).toBe('choiceNeeded');
     expect(oldPhone.listUploads()).toEqual([]);
+  });
+});
+
+describe('with a diary that is linked to another account', () => {
+  async function switchAccount() {
+    await oldPhone.engine.signOut();
+    await oldPhone.signIn(OTHER_EMAIL);
+  }
+
+  test('a phone without content uploads no tombstone or setting to an empty account', async () => {
+    const entryIds = oldPhone.listRecords().map(({ id }) => id);
+    oldPhone.store.write((writer) => {
+      setEntriesDeleted(writer, entryIds, true);
+      saveSetting(writer, 'units', 'us');
+    });
+    await waitForSync();
+    await switchAccount();
+
+    expect(oldPhone.getStatus()).toBe('upToDate');
+    expect(server.listRecords(OTHER_EMAIL)).toEqual([]);
+  });
+
+  test('Merge uploads live records only', async () => {
+    const id = oldPhone.logEntry('Pear');
+    oldPhone.store.write((writer) => setEntriesDeleted(writer, [id], true));
+    await waitForSync();
+    await switchAccount();
+    await oldPhone.chooseRestoreMode('merge');
+
+    expect(server.listRecords(OTHER_EMAIL)).toMatchObject([
+      { deleted: false, data: { foodSnapshot: { name: 'Apple' } } },
+    ]);
   });
 });
 
@@ -108,7 +149,7 @@ describe('with a diary on both sides', () => {
     expect(newPhone.listUploads()).toEqual([]);
   });
 
-  test('Replace catches up with changes made while the question was open', async () => {
+  test('Replace catches up with changes made while the prompt was open', async () => {
     oldPhone.logEntry('Plum');
     await waitForSync();
     await newPhone.chooseRestoreMode('replace');
@@ -148,14 +189,14 @@ describe('with a diary on both sides', () => {
     expect(newPhone.listEntryNames()).toEqual(['Apple']);
   });
 
-  test('an ended session withdraws the question', async () => {
+  test('an ended session withdraws the prompt', async () => {
     server.endAllSessions();
     await waitForSync();
 
     expect(newPhone.getStatus()).toBe('sessionEnded');
   });
 
-  test('signing out withdraws the question and keeps the diary', async () => {
+  test('signing out withdraws the prompt and keeps the diary', async () => {
     await newPhone.engine.signOut();
     await newPhone.chooseRestoreMode('replace');
 
@@ -190,7 +231,7 @@ describe('during the download', () => {
     expect(network.requests.filter(({ cursor }) => cursor === 0)).toHaveLength(1);
   });
 
-  test('an entry logged on an empty phone turns Replace into a question', async () => {
+  test('an entry logged on an empty phone turns Replace into a prompt', async () => {
     newPhone.services.network.getLatencyMs = () =>
       newPhone.engine.state.getState().session ? 800 : 0;
     await newPhone.signIn();

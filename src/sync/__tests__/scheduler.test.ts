@@ -84,6 +84,9 @@ test('the retry delay is capped and jittered', () => {
 
 test.each([
   ['a 200 that is a web page', { status: 200, body: '<html>Wi-Fi login</html>' }],
+  ['a 200 that is JSON but not a page', { status: 200, body: { ok: true } }],
+  ['a 200 that is null', { status: 200, body: null }],
+  ["a proxy's 401", { status: 401, body: '<html>Sign in to the proxy</html>' }],
   ["a firewall's 403", { status: 403, body: '<html>Blocked</html>' }],
 ])('%s is server trouble', async (_, response) => {
   phone.services.network.getFault = () => response;

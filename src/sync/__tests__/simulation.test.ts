@@ -24,9 +24,10 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   },
 );
 
-test('the simulation reaches every kind of fault and restore', async () => {
-  const { eventCounts } = await runSimulation(0, 1000);
+test('a long simulation reaches every kind of fault and restore without a violation', async () => {
+  const { eventCounts, violations } = await runSimulation(0, 1000);
 
+  expect(violations).toEqual([]);
   expect([...eventCounts.keys()]).toEqual(
     expect.arrayContaining([
       'undoDelete',
