@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { PAGE_SIZE } from '@/catalog/searchFoods';
 import { addEntries } from '@/db/repositories/entries';
 import type { UserStore } from '@/db/userStore';
 import { createTestAmount } from '@dev/testing/fixtures';
@@ -103,3 +104,19 @@ for (const path of [
     expect(await listAccessibilityFindings(page)).toEqual([]);
   });
 }
+
+test('Search loads results beyond its first page on scroll', async ({ page }) => {
+  await openPreview(page);
+  await tapControls(page, 'Add food to Lunch');
+  await page.keyboard.type('chicken');
+  await getByLabel(page, /^Add Chicken/).waitFor();
+
+  const seenRows = new Set<string>();
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    for (const text of await page.getByLabel(/g carbs, .* net$/).allInnerTexts())
+      seenRows.add(text);
+    expect(seenRows.size).toBeGreaterThan(PAGE_SIZE * 2);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+});

@@ -29,7 +29,7 @@ async function serveSeededDiary(page: Page, seed: NonNullable<Options['seed']>):
 export async function openPreview(page: Page, options: Options = {}): Promise<void> {
   const { seed, path = '/', isFirstLaunch = false, isClockReal = false, ...standIns } = options;
   if (seed) await serveSeededDiary(page, seed);
-  if (!isClockReal) await page.clock.setFixedTime(new Date(`${PREVIEW_DATE}T12:40`));
+  if (!isClockReal) await page.clock.setSystemTime(new Date(`${PREVIEW_DATE}T12:40`));
   await page.addInitScript(
     ({ previewOptions, hasCompletedOnboarding }) => {
       window.previewOptions = previewOptions;

@@ -65,6 +65,7 @@ export function ResultList({ request, target, onOpen, onAdd, onSearchAll }: Prop
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
           isFavorite={favoriteIds.includes(item.key)}
+          isVendorImplied={restaurant !== undefined}
           settings={settings}
           onOpen={onOpen}
           onAdd={onAdd}

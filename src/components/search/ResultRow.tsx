@@ -48,12 +48,25 @@ interface Props {
   isFirst: boolean;
   isLast: boolean;
   isFavorite: boolean;
+  /** Set in one chain's menu, whose rows need not repeat its name. */
+  isVendorImplied: boolean;
   settings: Settings;
   onOpen(result: SearchResult): void;
   onAdd(amounts: FoodAmount[]): boolean;
 }
 
-function renderResult({ result, isFavorite, settings, onOpen, onAdd }: Props): ReactNode {
+function omitRestaurant(amount: FoodAmount): FoodAmount {
+  return { ...amount, foodSnapshot: { ...amount.foodSnapshot, restaurant: null } };
+}
+
+function renderResult({
+  result,
+  isFavorite,
+  isVendorImplied,
+  settings,
+  onOpen,
+  onAdd,
+}: Props): ReactNode {
   if (result.kind === 'restaurant') {
     const { name, itemCount } = result.restaurant;
     return (
@@ -68,7 +81,7 @@ function renderResult({ result, isFavorite, settings, onOpen, onAdd }: Props): R
 
   const isFood = result.kind === 'food';
   const summary = isFood
-    ? summarizeAmount(result.amount, settings)
+    ? summarizeAmount(isVendorImplied ? omitRestaurant(result.amount) : result.amount, settings)
     : summarizePreset(result.preset, settings);
   return (
     <FoodRow
