@@ -2,7 +2,7 @@ import type { FoodAmount, Portion } from './diary';
 import { removeFloatNoise } from './numbers';
 import { getHeadlineCount, getNutrition, type Headline } from './nutrition';
 import { findServingOption, getQuantityRange } from './servings';
-import { getDisplayUnit, type UnitSystem } from './units';
+import { getDisplayUnit, isMeasureUnit, type UnitSystem } from './units';
 
 /** `unlimited` means that even the largest quantity that can be entered fits. */
 export type Fit = { kind: 'portion'; portion: Portion } | { kind: 'none' } | { kind: 'unlimited' };
@@ -10,6 +10,7 @@ export type Fit = { kind: 'portion'; portion: Portion } | { kind: 'none' } | { k
 /**
  * Returns the largest portion of the food of `amount` whose headline count is at most
  * `remainingGrams`. It is in whole g or ml, or in tenths of an oz, fl oz or serving, rounded down.
+ * An `amount` that is already in a unit keeps that unit.
  */
 export function getLargestFit(
   amount: Omit<FoodAmount, 'quantity' | 'foodId'>,
@@ -19,8 +20,10 @@ export function getLargestFit(
 ): Fit {
   const { foodSnapshot } = amount;
   const { basis } = foodSnapshot;
-  const unit =
-    basis === 'count' ? undefined : findServingOption(foodSnapshot, getDisplayUnit(basis, units));
+  const keepsUnit = basis === 'count' || isMeasureUnit(amount.servingLabel);
+  const unit = keepsUnit
+    ? undefined
+    : findServingOption(foodSnapshot, getDisplayUnit(basis, units));
   const { label, grams } = unit ?? { label: amount.servingLabel, grams: amount.grams };
 
   const countPerUnit = getHeadlineCount(

@@ -49,6 +49,12 @@ export function getGoalGrams(goals: GoalSet, scope: GoalScope, headline: Headlin
   return removeFloatNoise(mealGoals.reduce((sum, goal) => sum + goal, 0));
 }
 
+/** Returns the scope whose goal limits a food in `meal`: the meal, or the day if only that has one. */
+export function getLimitingScope(goals: GoalSet, meal: Meal, headline: Headline): GoalScope {
+  const hasGoal = (scope: GoalScope): boolean => getGoalGrams(goals, scope, headline) > 0;
+  return !hasGoal(meal) && hasGoal('day') ? 'day' : meal;
+}
+
 /** Compares the displayed (rounded) `totalGrams` with `goalGrams`; 0 means no goal. */
 export function getGoalStatus(totalGrams: number, goalGrams: number): GoalStatus {
   if (goalGrams === 0) return 'none';

@@ -8,7 +8,6 @@ import { RunningTotal } from '@/components/search/RunningTotal';
 import { filterByMeal, type FoodAmount } from '@/domain/diary';
 import { getGoalGrams } from '@/domain/goals';
 import { MEAL_LABELS } from '@/domain/meals';
-import { getHeadlineCount, getTotals } from '@/domain/nutrition';
 import { useDay } from '@/hooks/useDay';
 import { useEntryActions } from '@/hooks/useEntries';
 import { useSearchSlot } from '@/hooks/useSearchSlot';
@@ -33,7 +32,6 @@ export default function SearchRoute(): ReactNode {
 
   const entries = filterByMeal(day.entries, meal);
   const goalGrams = getGoalGrams(day.goals, meal, headline);
-  const totalGrams = getHeadlineCount(getTotals(entries), headline);
 
   return (
     <FoodSearchScreen
@@ -41,14 +39,7 @@ export default function SearchRoute(): ReactNode {
       target="diary"
       meal={meal}
       onAdd={addAmounts}
-      header={
-        <DiarySearchHeader
-          entries={day.entries}
-          slot={{ date, meal }}
-          totalGrams={totalGrams}
-          goalGrams={goalGrams}
-        />
-      }
+      header={<DiarySearchHeader slot={{ date, meal }} />}
       footer={
         entries.length > 0 && (
           <RunningTotal

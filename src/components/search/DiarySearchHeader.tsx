@@ -9,10 +9,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TitleButton } from '@/components/ui/TitleButton';
 import { formatRelativeDate } from '@/domain/dates';
 import { filterByMeal, type Entry, type MealSlot } from '@/domain/diary';
-import { formatGoalBalance } from '@/domain/goals';
+import { formatGoalBalance, getGoalGrams, getLimitingScope } from '@/domain/goals';
 import { MEAL_LABELS, MEALS, type Meal } from '@/domain/meals';
 import { formatCount } from '@/domain/numbers';
+import { getHeadlineCount, getTotals } from '@/domain/nutrition';
+import { useDay } from '@/hooks/useDay';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { selectSearchMeal } from '@/stores/diaryView';
 import { SPACING } from '@/theme/tokens';
@@ -30,20 +33,18 @@ function openQuickAdd(): void {
   router.navigate('/quick-add');
 }
 
-interface Props {
-  slot: MealSlot;
-  /** The entries of the whole day. */
-  entries: Entry[];
-  totalGrams: number;
-  goalGrams: number;
-}
-
-export function DiarySearchHeader({ slot, entries, totalGrams, goalGrams }: Props): ReactNode {
+export function DiarySearchHeader({ slot }: { slot: MealSlot }): ReactNode {
+  const { entries, goals } = useDay(slot.date);
+  const { headline } = useSettings();
   const today = useToday();
   const isNarrow = useIsNarrow(MIN_QUICK_ADD_LABEL_WIDTH);
   const [isMealSheetOpen, setIsMealSheetOpen] = useState(false);
   const title = `Add to ${MEAL_LABELS[slot.meal]}`;
-  const balance = goalGrams > 0 ? ` · ${formatGoalBalance(totalGrams, goalGrams)}` : '';
+  const scope = getLimitingScope(goals, slot.meal, headline);
+  const goalGrams = getGoalGrams(goals, scope, headline);
+  const totals = getTotals(scope === 'day' ? entries : filterByMeal(entries, scope));
+  const balance =
+    goalGrams > 0 ? ` · ${formatGoalBalance(getHeadlineCount(totals, headline), goalGrams)}` : '';
   const subtitle = `${formatRelativeDate(slot.date, today)}${balance}`;
 
   function openMealSheet(): void {

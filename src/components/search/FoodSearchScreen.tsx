@@ -58,6 +58,7 @@ export function FoodSearchScreen({ header, footer, target, meal, onAdd }: Props)
   }, []);
 
   const selectRestaurant = useCallback((name: string | undefined) => {
+    setFilter('restaurants');
     setRestaurant(name);
     setQuery('');
   }, []);

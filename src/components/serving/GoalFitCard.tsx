@@ -9,7 +9,7 @@ import { TouchableRow } from '@/components/ui/Touchable';
 import { filterByMeal, type MealSlot } from '@/domain/diary';
 import { getLargestFit } from '@/domain/fittingPortion';
 import type { FoodSnapshot } from '@/domain/food';
-import { formatGoalBalance, getGoalGrams, getGoalStatus } from '@/domain/goals';
+import { formatGoalBalance, getGoalGrams, getGoalStatus, getLimitingScope } from '@/domain/goals';
 import { MEAL_LABELS } from '@/domain/meals';
 import { getHeadlineCount, getTotals } from '@/domain/nutrition';
 import { formatPortion } from '@/domain/portionText';
@@ -32,9 +32,9 @@ interface Props {
 export function GoalFitCard({ food, form, slot, editedEntryId }: Props): ReactNode {
   const { headline, units } = useSettings();
   const { entries, goals } = useDay(slot.date);
-  const usesDayGoal =
-    getGoalGrams(goals, slot.meal, headline) === 0 && getGoalGrams(goals, 'day', headline) > 0;
-  const goalGrams = getGoalGrams(goals, usesDayGoal ? 'day' : slot.meal, headline);
+  const scope = getLimitingScope(goals, slot.meal, headline);
+  const usesDayGoal = scope === 'day';
+  const goalGrams = getGoalGrams(goals, scope, headline);
   const scopeName = usesDayGoal ? 'Day' : MEAL_LABELS[slot.meal];
   const totalLabel = `${scopeName} ${form.portion ? 'after this' : 'so far'}`;
   const goalName = `your ${usesDayGoal ? 'daily' : scopeName} goal`;

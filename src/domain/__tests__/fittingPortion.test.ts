@@ -12,6 +12,18 @@ test('counts a food of unknown weight in tenths of a serving', () => {
   expect(fit).toMatchObject({ portion: { servingLabel: '1 piece', quantity: 0.8 } });
 });
 
+test('keeps the unit that the user chose', () => {
+  const { foodSnapshot } = createTestAmount('Milk', { carbs: 5 });
+  const milk = {
+    foodSnapshot: { ...foodSnapshot, basis: 'mass' as const },
+    servingLabel: 'ml',
+    grams: 1.04,
+  };
+  expect(getLargestFit(milk, 13, 'carbs', 'metric')).toMatchObject({
+    portion: { servingLabel: 'ml', quantity: 250 },
+  });
+});
+
 test('finds no room once the goal is used up', () => {
   expect(getLargestFit(createTestAmount('Bun', { carbs: 30 }), -2, 'carbs', 'metric').kind).toBe(
     'none',
