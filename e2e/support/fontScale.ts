@@ -19,14 +19,15 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
     }
     if (scale === 1) return;
 
-    for (const element of texts) {
+    // Children first, so that a nested text is measured before its parent has grown.
+    for (const element of texts.reverse()) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$')) ?? '';
       let fiber: Fiber | null = Reflect.get(element, fiberKey);
-      let maxScale = 1;
-      for (let depth = 0; fiber && depth < 6; depth += 1, fiber = fiber.return) {
-        maxScale = fiber.memoizedProps?.maxFontSizeMultiplier ?? maxScale;
+      let maxScale: number | undefined;
+      for (let depth = 0; fiber && depth < 12; depth += 1, fiber = fiber.return) {
+        maxScale ??= fiber.memoizedProps?.maxFontSizeMultiplier;
       }
-      const factor = Math.min(scale, maxScale);
+      const factor = Math.min(scale, maxScale ?? 1);
       const { fontSize, lineHeight } = element.style;
       const computed = getComputedStyle(element);
       element.dataset.unscaledStyle = JSON.stringify({ fontSize, lineHeight });

@@ -28,10 +28,33 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
 /** A further limit for text in bars that do not scroll, which would otherwise fill the screen. */
 export const FontScaleLimit = createContext(Infinity);
 
+/** The display font's 1 can pass for a 7, as in "1% milk". */
+function renderDigitsInInter(text: string): ReactNode {
+  return text.split(/(\d+)/).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} style={styles.titleDigits}>
+        {part}
+      </Text>
+    ),
+  );
+}
+
 /** The app's only text component. A nested one needs the same `variant` as its parent. */
 export function AppText(props: AppTextProps): ReactNode {
-  const { variant = 'body', weight, color = 'text', align, isNumeric, style, ...textProps } = props;
+  const {
+    variant = 'body',
+    weight,
+    color = 'text',
+    align,
+    isNumeric,
+    style,
+    children,
+    ...textProps
+  } = props;
   const { colors } = useTheme();
+  const isDisplayFont = variantStyles[variant].fontFamily === FONTS.display;
   return (
     <Text
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant], use(FontScaleLimit))}
@@ -43,7 +66,9 @@ export function AppText(props: AppTextProps): ReactNode {
         isNumeric && styles.numeric,
         style,
       ]}
-    />
+    >
+      {isDisplayFont && typeof children === 'string' ? renderDigitsInInter(children) : children}
+    </Text>
   );
 }
 
@@ -56,4 +81,7 @@ const variantStyles = StyleSheet.create({
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 });
 
-const styles = StyleSheet.create({ numeric: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  numeric: { fontVariant: ['tabular-nums'] },
+  titleDigits: { fontFamily: FONTS.bold },
+});
