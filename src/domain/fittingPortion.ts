@@ -2,7 +2,7 @@ import type { FoodAmount, Portion } from './diary';
 import { removeFloatNoise } from './numbers';
 import { getHeadlineCount, getNutrition, type Headline } from './nutrition';
 import { findServingOption, getQuantityRange } from './servings';
-import { getDisplayUnit, isMeasureUnit, type UnitSystem } from './units';
+import { getDisplayUnit, isMeasureUnit, isMetricUnit, type UnitSystem } from './units';
 
 /** `unlimited` means that even the largest quantity that can be entered fits. */
 export type Fit = { kind: 'portion'; portion: Portion } | { kind: 'none' } | { kind: 'unlimited' };
@@ -32,7 +32,7 @@ export function getLargestFit(
   );
   if (removeFloatNoise(countPerUnit) === 0) return { kind: 'unlimited' };
 
-  const stepsPerUnit = label === 'g' || label === 'ml' ? 1 : 10;
+  const stepsPerUnit = isMetricUnit(label) ? 1 : 10;
   const quantity =
     Math.floor(removeFloatNoise((remainingGrams / countPerUnit) * stepsPerUnit)) / stepsPerUnit;
   const { min, max } = getQuantityRange(label);

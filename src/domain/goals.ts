@@ -1,6 +1,6 @@
 import type { LocalDate } from './dates';
 import { MEALS, type Meal } from './meals';
-import { formatGrams, removeFloatNoise, roundHalfUp } from './numbers';
+import { formatGrams, removeFloatNoise, roundHalfUp, sumValues } from './numbers';
 import { getHeadlineCount, type CarbCounts, type Headline } from './nutrition';
 
 export type GoalScope = Meal | 'day';
@@ -46,7 +46,7 @@ export function getGoalGrams(goals: GoalSet, scope: GoalScope, headline: Headlin
   if (scope !== 'day' || ownGoal > 0) return ownGoal;
   const mealGoals = MEALS.map((meal) => getHeadlineCount(goals[meal], headline));
   if (mealGoals.includes(0)) return 0;
-  return removeFloatNoise(mealGoals.reduce((sum, goal) => sum + goal, 0));
+  return sumValues(mealGoals);
 }
 
 /** Returns the scope whose goal limits a food in `meal`: the meal, or the day if only that has one. */

@@ -6,6 +6,11 @@ export function removeFloatNoise(value: number): number {
   return Number(value.toFixed(NOISE_DECIMALS));
 }
 
+/** Sums `values` without floating-point error. */
+export function sumValues(values: number[]): number {
+  return removeFloatNoise(values.reduce((sum, value) => sum + value, 0));
+}
+
 /** Rounds half up to `decimals` digits. Never returns -0. */
 export function roundHalfUp(value: number, decimals: number): number {
   const factor = 10 ** decimals;

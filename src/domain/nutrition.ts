@@ -1,6 +1,6 @@
 import type { FoodAmount } from './diary';
 import type { Nutrients } from './food';
-import { removeFloatNoise } from './numbers';
+import { sumValues } from './numbers';
 
 /** Which count leads on every screen. */
 export type Headline = 'carbs' | 'net';
@@ -52,10 +52,6 @@ export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients 
 export function getNutrition({ foodSnapshot, grams, quantity }: MeasuredAmount): Nutrition {
   const nutrients = scaleNutrients(foodSnapshot.per100, (grams * quantity) / 100);
   return { ...nutrients, netCarbs: getNetCarbs(nutrients, foodSnapshot.carbsExcludeFiber) };
-}
-
-function sumValues(values: number[]): number {
-  return removeFloatNoise(values.reduce((sum, value) => sum + value, 0));
 }
 
 /** Sums `amounts` unrounded. A nutrient that none of the amounts lists is null. */

@@ -2,7 +2,13 @@ import type { FoodAmount, Portion } from './diary';
 import { createSnapshot, type Food, type FoodSnapshot, type Serving } from './food';
 import { removeFloatNoise } from './numbers';
 import type { NumberRange } from './parseNumber';
-import { isMeasureUnit, MEASURE_UNITS, parseVolumeLabel, type MeasureUnit } from './units';
+import {
+  isMeasureUnit,
+  isMetricUnit,
+  MEASURE_UNITS,
+  parseVolumeLabel,
+  type MeasureUnit,
+} from './units';
 
 /** A serving or a unit that a quantity can count. */
 export type ServingOption = Pick<Serving, 'label' | 'grams'>;
@@ -49,7 +55,7 @@ export function getDefaultPortion(food: FoodSnapshot): Portion {
 }
 
 export function getQuantityRange(servingLabel: string): NumberRange {
-  return { min: 0.1, max: servingLabel === 'g' || servingLabel === 'ml' ? 5000 : 99 };
+  return { min: 0.1, max: isMetricUnit(servingLabel) ? 5000 : 99 };
 }
 
 /** Switches `portion` to `option`. A unit keeps the amount; a serving resets the quantity to 1. */
@@ -62,7 +68,7 @@ export function changeServing(portion: Portion, option: ServingOption): Portion 
 /** Returns the next quantity on the unit's step grid, within its range. `direction` is 1 or -1. */
 export function stepQuantity({ servingLabel, quantity }: Portion, direction: 1 | -1): number {
   const { min, max } = getQuantityRange(servingLabel);
-  const step = servingLabel === 'g' || servingLabel === 'ml' ? 5 : 0.5;
+  const step = isMetricUnit(servingLabel) ? 5 : 0.5;
   const stepCount = direction === 1 ? Math.floor(quantity / step) : Math.ceil(quantity / step);
   const nextQuantity = (stepCount + direction) * step;
   return nextQuantity < min ? quantity : Math.min(nextQuantity, max);

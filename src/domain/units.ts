@@ -27,6 +27,10 @@ export function isMeasureUnit(label: string): label is MeasureUnit {
   return Object.keys(MEASURE_UNITS).includes(label);
 }
 
+export function isMetricUnit(label: string): boolean {
+  return label === 'g' || label === 'ml';
+}
+
 /** Returns the unit in which `unitSystem` displays a `dimension`. */
 export function getDisplayUnit(dimension: 'mass' | 'volume', unitSystem: UnitSystem): MeasureUnit {
   if (dimension === 'mass') return unitSystem === 'us' ? 'oz' : 'g';

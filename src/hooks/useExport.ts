@@ -2,10 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
 
-import { buildCsv, buildReportHtml, yieldToEventLoop } from '@/db/repositories/exportFiles';
+import { buildCsv, buildReportHtml } from '@/db/repositories/exportFiles';
 import { countEntries, findLoggedRange, type EntryCounts } from '@/db/repositories/journal';
 import type { DateRange } from '@/domain/dates';
 import { formatDateRange, getExportFileName, type ExportFormat } from '@/domain/exportRange';
+import { yieldToEventLoop } from '@/services/eventLoop';
 import type { ExportChannel } from '@/services/exporter';
 
 import { useDatabaseQuery } from './useDatabase';

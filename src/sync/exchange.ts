@@ -9,11 +9,11 @@ import {
   saveAccountLink,
 } from '@/db/repositories/syncQueue';
 import type { Database } from '@/db/userStore';
+import { yieldToEventLoop } from '@/services/eventLoop';
 
 import { adaptBatchSize } from './batchSize';
 import { MAX_BATCH_SIZE } from './savedState';
 import { assertSessionActive, type ActiveSession, type SyncContext } from './state';
-import { yieldToUi } from './timing';
 
 export const MAX_BATCH_BYTES = 1_000_000;
 /** An upper bound for the request's text around its changes. */
@@ -118,6 +118,6 @@ export async function exchangeChanges(context: SyncContext, session: ActiveSessi
       attemptCount: 0,
       progress: { uploadedCount, uploadTotal, downloadedCount },
     });
-    await yieldToUi();
+    await yieldToEventLoop();
   }
 }

@@ -14,6 +14,7 @@ import {
   prepareMerge,
   saveAccountLink,
 } from '@/db/repositories/syncQueue';
+import { yieldToEventLoop } from '@/services/eventLoop';
 
 import { adaptBatchSize } from './batchSize';
 import {
@@ -22,7 +23,6 @@ import {
   type RestoreMode,
   type SyncContext,
 } from './state';
-import { yieldToUi } from './timing';
 
 interface StagedBackup {
   summary: BackupSummary;
@@ -79,7 +79,7 @@ async function downloadBackup(
       restore: { step: 'downloading', cursor, recordCount },
     });
 
-    await yieldToUi();
+    await yieldToEventLoop();
     assertSessionActive(session);
     if (!isRestoreNeeded(context, session)) return null;
   }
@@ -158,7 +158,7 @@ export async function chooseRestoreMode(context: SyncContext, mode: RestoreMode)
   const { restore, session } = context.state.getState();
   if (restore.step !== 'choosing' || session === null) return;
   context.state.setState({ restore: { ...restore, step: 'applying' } });
-  await yieldToUi();
+  await yieldToEventLoop();
   if (session.signal.aborted) return;
   try {
     applyBackup(context, session, restore, mode);

@@ -7,11 +7,6 @@ export function getRetryDelay(attemptCount: number): number {
   return Math.round(ceiling * (0.5 + Math.random() / 2));
 }
 
-/** Lets React render and handle touches before the next synchronous database call. */
-export function yieldToUi(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Rejects with `error` unless `promise` settles within `timeoutMs`. */
 export function rejectOnTimeout<Value>(
   promise: Promise<Value>,

@@ -1,6 +1,7 @@
 import { shiftDate, type DateRange } from '@/domain/dates';
 import { createCsvFile, formatCsvRecords } from '@/domain/exportCsv';
 import { createReportHtml } from '@/domain/report';
+import { yieldToEventLoop } from '@/services/eventLoop';
 
 import type { Database, UserStore } from '../userStore';
 import { listEntries } from './entries';
@@ -9,10 +10,6 @@ import { getSettings } from './settings';
 
 const BATCH_DAY_COUNT = 30;
 const MAX_ATTEMPT_COUNT = 3;
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 async function readCsvBatches(db: Database, range: DateRange): Promise<string[]> {
   const batches: string[] = [];
